@@ -1,0 +1,28 @@
+import { splitWords } from './normalizeText';
+
+/** Not hits in a text search, unless they are quoted or the query has no other word. */
+export const STOP_WORDS: ReadonlySet<string> = new Set(
+  splitWords('a an and are as at be by for from in is it its of on or that the to with'),
+);
+
+const ENGLISH_FILLER_WORDS = `
+  about actually also am any anybody anyone anything been being but can cannot cant could did didnt
+  do does doesnt doing dont else even ever get gets getting got had has have having he her here him
+  his how i if im into isnt ive just may me might must my myself our please pls really said say says
+  shall she should so some somebody someone something still such than their them then there theres
+  these they this those us v versus vs was we were what whats when where whether which while who
+  whom whos whose why will would you your`;
+
+const FILIPINO_FILLER_WORDS = `
+  akin aking ako akong alin aming ang ano anong anu ating ay ba bakit bang bilang daw din dito gaano
+  ilan ilang isang ito iyon ka kailan kami kaming kanilang kapag kay kayo ko kong kung lang maaari
+  maaaring mag maging mga mo na naman namin nang natin ng nga ni nila nito niya o pa paano pag pano
+  para po puwede puwedeng pwede pwedeng raw rin sa saan si sila sino sinong siya tayo tayong tungkol
+  ukol yung`;
+
+/** Words that frame a question without naming its subject. Best matches ignore them. */
+export const FILLER_WORDS: ReadonlySet<string> = new Set([
+  ...STOP_WORDS,
+  ...splitWords(ENGLISH_FILLER_WORDS),
+  ...splitWords(FILIPINO_FILLER_WORDS),
+]);
