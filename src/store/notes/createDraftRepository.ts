@@ -3,7 +3,7 @@ import type { ReadResult } from '../persistence/envelope';
 import type { DraftRecord } from '../schemas';
 import { createDraftEntry } from '../storageEntries';
 
-/** A draft is seen once the editor has loaded or written it. Any other is copied before a change. */
+/** A draft is seen once the editor loads or writes it. An unseen one gets a recovery copy. */
 export interface DraftRepository {
   getSeenDraftId: (sectionId: string) => string | null;
   /** Never rejects. */

@@ -70,23 +70,21 @@ export function createNoteCollection({
     await waitForAll(dependentEntries.map(persistence.purgeEntry));
 
     const sectionIds = extractSectionIds(keys, NOTE_KEY_PREFIX);
-    const remainingSectionIds = new Set(sectionIds);
+    const removedSectionIds = new Set<string>();
     try {
       await waitForAll(
         sectionIds.map(async (sectionId) => {
           const isRemoved = await persistence.purgeEntry(createNoteEntry(sectionId));
-          if (isRemoved) remainingSectionIds.delete(sectionId);
+          if (isRemoved) removedSectionIds.add(sectionId);
         }),
       );
     } finally {
-      // The cache keeps a remaining note that it holds, and counts any other as unreadable.
-      noteCache.updateAllNotes(
-        sectionIds.map((sectionId) => ({
-          sectionId,
-          note: null,
-          isUnreadable: remainingSectionIds.has(sectionId),
-        })),
+      const updates = sectionIds.map((sectionId) =>
+        removedSectionIds.has(sectionId)
+          ? { sectionId, note: null, isUnreadable: false }
+          : readNote(sectionId),
       );
+      noteCache.updateAllNotes(await Promise.all(updates));
     }
   }
 
