@@ -1,14 +1,43 @@
 import type { TopicMatch } from '@/types/search';
 
+import type { WordIndex } from './buildWordIndex';
 import type { SearchIndex } from './createSearchIndex';
+import { MAX_QUERY_LENGTH } from './queryLimits';
+import { findWordsByPrefix } from './words/findWordsByPrefix';
 import { splitWords } from './words/normalizeText';
 
-export function filterTopics(index: SearchIndex, filterText: string): TopicMatch[] {
-  const prefixes = splitWords(filterText);
-  const hasAllPrefixes = (phrase: string): boolean =>
-    prefixes.every((prefix) => splitWords(phrase).some((word) => word.startsWith(prefix)));
-  return index.constitution.topics.flatMap((topic): TopicMatch[] => {
-    const matchedAlias = hasAllPrefixes(topic.label) ? null : topic.aliases.find(hasAllPrefixes);
-    return matchedAlias === undefined ? [] : [{ topic, matchedAlias }];
+/** Returns, by phrase id, how many of the leading `prefixes` each begin a word of the phrase. */
+function countMatchedPrefixes(wordIndex: WordIndex, prefixes: string[]): Uint8Array {
+  const matchCounts = new Uint8Array(wordIndex.phraseSubjectIds.length);
+  prefixes.forEach((prefix, prefixIndex) => {
+    for (const word of findWordsByPrefix(wordIndex.vocabulary, prefix)) {
+      wordIndex.postingsByWord.get(word)?.phraseIds.forEach((phraseId) => {
+        if (matchCounts[phraseId] === prefixIndex) matchCounts[phraseId] = prefixIndex + 1;
+      });
+    }
   });
+  return matchCounts;
+}
+
+/** Returns the topics, in A–Z order, whose label or one alias has every word as a word prefix. */
+export function filterTopics(index: SearchIndex, filterText: string): TopicMatch[] {
+  const prefixes = splitWords(filterText.slice(0, MAX_QUERY_LENGTH));
+  if (prefixes.length === 0) {
+    return index.constitution.topics.map((topic) => ({ topic, matchedAlias: null }));
+  }
+
+  const wordIndex = index.getWordIndex();
+  const matchCounts = countMatchedPrefixes(wordIndex, prefixes);
+  const matches: TopicMatch[] = [];
+  let phraseId = matchCounts.indexOf(prefixes.length);
+  while (phraseId !== -1) {
+    const subject = wordIndex.subjects[wordIndex.phraseSubjectIds[phraseId] ?? -1];
+    // Only captions follow the last topic.
+    if (!subject?.topic) break;
+    const { topic, firstPhraseId } = subject;
+    const firstAliasId = firstPhraseId + 1;
+    matches.push({ topic, matchedAlias: topic.aliases[phraseId - firstAliasId] ?? null });
+    phraseId = matchCounts.indexOf(prefixes.length, firstAliasId + topic.aliases.length);
+  }
+  return matches;
 }

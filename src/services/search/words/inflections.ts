@@ -5,6 +5,7 @@ const CONSONANT_Y_PATTERN = /[^aeiou]y$/;
 const SIBILANT_PATTERN = /(?:[sxz]|[cs]h)$/;
 const DOUBLING_PATTERN = /[^aeiou][aeiou][^aeiouwxy]$|quit$/;
 const ONE_SYLLABLE_PATTERN = /^[^aeiouy]+[aeiou][^aeiou]$/;
+const PLURAL_SUFFIX_PATTERN = /(?:s|men|children)$/;
 const VERB_SUFFIX_PATTERN = /(?:ed|ings?|ments?)$/;
 const LATIN_WORD_PATTERN = /^[a-z]+$/;
 
@@ -12,6 +13,8 @@ const LATIN_WORD_PATTERN = /^[a-z]+$/;
 const FALSE_INFLECTIONS = new Set(['news', 'feed', 'seed', 'evening', 'united']);
 
 function listPlurals(base: string): string[] {
+  const irregular = base.replace(/man$/, 'men').replace(/child$/, 'children');
+  if (irregular !== base) return [irregular, `${irregular}s`, `${base}s`];
   if (CONSONANT_Y_PATTERN.test(base)) return [`${base.slice(0, -1)}ies`, `${base}s`];
   // A possessive has lost its apostrophe, so every word also takes a plain "s".
   return SIBILANT_PATTERN.test(base) || base.endsWith('o')
@@ -44,7 +47,7 @@ function isInflectable(word: string): boolean {
 /** Inverts `listForms`. Some results are not words, which is harmless: they match nothing. */
 function findBases(word: string, listForms: (base: string) => string[]): string[] {
   if (FALSE_INFLECTIONS.has(word)) return [];
-  const stem = word.replace(/(?:i?e[sd]|ings?|ments?|s)$/, '');
+  const stem = word.replace(/(?:i?e[sd]|ings?|ments?|rens?|s)$/, '').replace(/men$/, 'man');
   const candidates = new Set([word.slice(0, -1), stem, `${stem}e`, `${stem}y`, stem.slice(0, -1)]);
   return [...candidates].filter((base) => isInflectable(base) && listForms(base).includes(word));
 }
@@ -57,7 +60,7 @@ export function findVerbBases(word: string): string[] {
 /** Returns `word`, its singular, and their plural, possessive, -ed, -ing and -ment forms. */
 export function listInflections(word: string): string[] {
   if (!isInflectable(word)) return [word];
-  const bases = word.endsWith('s') ? [word, ...findBases(word, listPlurals)] : [word];
+  const bases = PLURAL_SUFFIX_PATTERN.test(word) ? [word, ...findBases(word, listPlurals)] : [word];
   const forms = bases.flatMap((base) => listPlurals(base).concat(listVerbForms(base)));
   return bases.concat(forms.filter((form) => !FALSE_INFLECTIONS.has(form)));
 }

@@ -7,16 +7,16 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
 
 const ENGLISH_FILLER_WORDS = `
   about actually also am any anybody anyone anything been being but can cannot cant could did didnt
-  do does doesnt doing dont else even ever get gets getting got had has have having he her here him
-  his how i if im into isnt ive just may me might must my myself our please pls really said say says
-  shall she should so some somebody someone something still such than their them then there theres
-  these they this those us v versus vs was we were what whats when where whether which while who
-  whom whos whose why will would you your`;
+  do does doesnt doing dont else even ever get gets getting got had has have having he hello her here hi him
+  his i if im into isnt ive just may me might must my myself our please pls really said say says
+  shall she should so some somebody someone something still such talk talks tell than their them then there theres
+  these they this those us v versus vs was we were what whats whether which while
+  whom whos whose will would you your`;
 
 const FILIPINO_FILLER_WORDS = `
   akin aking ako akong alin aming ang ano anong anu ating ay ba bakit bang bilang daw din dito gaano
   ilan ilang isang ito iyon ka kailan kami kaming kanilang kapag kay kayo ko kong kung lang maaari
-  maaaring mag maging mga mo na naman namin nang natin ng nga ni nila nito niya o pa paano pag pano
+  maaaring mag magkano maging mga mo na naman namin nang natin ng nga ni nila nito niya o pa paano pag pano
   para po puwede puwedeng pwede pwedeng raw rin sa saan si sila sino sinong siya tayo tayong tungkol
   ukol yung`;
 
@@ -26,3 +26,13 @@ export const FILLER_WORDS: ReadonlySet<string> = new Set([
   ...splitWords(ENGLISH_FILLER_WORDS),
   ...splitWords(FILIPINO_FILLER_WORDS),
 ]);
+
+/** Words that fit a question on any subject. They only break ties between best matches. */
+export const GENERIC_WORDS: ReadonlySet<string> = new Set(
+  splitWords(`
+    1987 according allow allowed allows article basis become clause concept constitution
+    constitutional define definition doctrine example examples explain explained explanation
+    happen happens how importance kinds legal legally list mean meaning means mention nature need
+    needed needs ok okay overview philippine philippines possible principle provision provisions
+    regarding reviewer rule rules scope section summary test types under when where who why`),
+);

@@ -1,0 +1,19 @@
+import type { BestMatch, SearchScope } from '@/types/search';
+
+import { isSectionInScope } from '../scopes';
+import type { Candidate } from './rankCandidates';
+
+const MAX_BEST_MATCH_COUNT = 3;
+/** A row that scores less than this share of the first row's score is omitted. */
+const MIN_SCORE_RATIO = 0.65;
+
+export function selectBestMatches(candidates: Candidate[], scope: SearchScope): BestMatch[] {
+  const topCandidates = candidates
+    .filter(({ section }) => isSectionInScope(section, scope))
+    .slice(0, MAX_BEST_MATCH_COUNT);
+  if (!topCandidates.some((candidate) => candidate.isConfident)) return [];
+  const minScore = MIN_SCORE_RATIO * (topCandidates[0]?.score ?? 0);
+  return topCandidates
+    .filter(({ score }) => score >= minScore)
+    .map(({ section, topic }) => ({ section, topic }));
+}
