@@ -1,3 +1,6 @@
+/** The one Article whose parts have letters, which makes "9c" a citation and "3d" a word. */
+export const LETTERED_ARTICLE_NUMBER = 9;
+
 export type KeywordKind =
   | 'article'
   | 'part'

@@ -1,4 +1,9 @@
-import type { Clause, Division, DivisionClause } from './citationSyntax';
+import {
+  type Clause,
+  type Division,
+  type DivisionClause,
+  LETTERED_ARTICLE_NUMBER,
+} from './citationSyntax';
 import { parseArticleItem, parseArticleList, parsePartLetters } from './parseDivisions';
 import {
   createPinpointStep,
@@ -7,9 +12,6 @@ import {
   parseSectionList,
 } from './parseSections';
 import type { TokenStream } from './TokenStream';
-
-/** The one Article whose parts have letters, which makes "9c" a citation and "3d" a word. */
-const LETTERED_ARTICLE_NUMBER = 9;
 
 /** Parses sections that follow a division without a keyword: the "-14" of "III-14". */
 function parseBareSections(stream: TokenStream): Clause | null {

@@ -23,9 +23,11 @@ function selectParagraphs(
 ): Paragraph[] {
   if (step.kind === 'last') return paragraphs.slice(-1);
   if (step.kind === 'letter') {
+    const enumerator = `(${step.letter})`;
     // Searching the text also finds lettered items that run on inside one paragraph.
-    return paragraphs.filter(({ start, end }) =>
-      section.text.slice(start, end).includes(`(${step.letter})`),
+    return paragraphs.filter(
+      ({ itemPath, start, end }) =>
+        itemPath.includes(enumerator) || section.text.slice(start, end).includes(enumerator),
     );
   }
   if (getEnumerators(paragraphs, depth).includes('(1)')) {

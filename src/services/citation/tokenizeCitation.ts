@@ -1,6 +1,6 @@
 import type { Constitution } from '@/types/content';
 
-import type { Token, TokenKind } from './citationSyntax';
+import { LETTERED_ARTICLE_NUMBER, type Token, type TokenKind } from './citationSyntax';
 import { findKeywordKind } from './findKeywordKind';
 import { matchTitles } from './matchTitles';
 import { parseNumber, parseRomanNumeral } from './parseNumber';
@@ -11,7 +11,7 @@ const LEXEME_PATTERN =
 
 /** Lexemes typed without spaces, as in "artiiisec1", "sec2ofartixc" and "art9csec4". */
 const JOINED_LEXEMES_PATTERN =
-  /^(const)?([a-d])??(of|ng|and)?(?:(article|artikulo|art|a)?(?:(ix)([a-e])|([ivx]+))|(article|artikulo|art))?(sections?|seksi?yon|secs?|sek|s)?$/;
+  /^(const)?([a-d])??(of|ng|and)?(?:(article|artikulo|art|a)?(?:(ix)([a-e])|([ivx]+))|(article|artikulo|art))?(sections?|seksi?yon|sect?s?|sek|s)?$/;
 
 const IGNORED_WORD_PATTERN =
   /^(?:the|our|this|said|same|new|present|current|ang|mga|ating|na|'[st])$/;
@@ -44,7 +44,9 @@ function tokenizeLexeme(lexeme: string, previousCharacter: string): Token[] {
   const isAttached = previousCharacter !== ' ';
   const isAfterDigit = /\d/.test(previousCharacter);
   const token = createToken(lexeme, isAttached);
-  const match = token.kind === 'word' ? JOINED_LEXEMES_PATTERN.exec(lexeme) : null;
+  // "articlex" is Article X, although it is also one typing error from "article".
+  const canSplit = token.kind === 'word' || (token.kind === 'article' && /[ivx]s?$/.test(lexeme));
+  const match = canSplit ? JOINED_LEXEMES_PATTERN.exec(lexeme) : null;
   // The pattern alone would also split the words "as", "is", "axis" and "band".
   if (!match || !(isAfterDigit || /art|se[ck]|^a?(?:ix|[vx]*ii)/.test(lexeme))) return [token];
   const texts = match.slice(1).filter(Boolean);
@@ -83,8 +85,13 @@ function disambiguateToken(token: Token, index: number, tokens: Token[]): Token 
     const value = parseRomanNumeral(token.text.replaceAll('l', 'i'));
     if (value !== null) return { ...token, kind: 'roman', value };
   }
-  // "Is Article 3 a right?", "which section I need".
-  const canBeWord = token.text === 'a' || (token.text === 'i' && previousToken?.kind !== 'article');
+  const isPartPosition =
+    previousToken?.kind === 'part' ||
+    (previousToken?.value === LETTERED_ARTICLE_NUMBER && tokens[index - 2]?.kind === 'article');
+  // "a" and "I" are words in "is Article 3 a right" and "which section I need".
+  const canBeWord =
+    (token.text === 'a' && !isPartPosition) ||
+    (token.text === 'i' && previousToken?.kind !== 'article');
   if (canBeWord && !token.isAttached && nextToken?.kind === 'word') {
     return { ...token, kind: 'word' };
   }
