@@ -2,19 +2,15 @@ import type { BestMatch, TextMatch } from '@/types/search';
 
 import type { SearchIndex } from '../createSearchIndex';
 import { parseSearchQuery } from '../parseSearchQuery';
+import { isConfidentMatch, isExactSubjectMatch } from './confidence';
 import { spellOutSymbols } from './figures';
 import { matchTerm } from './matchTerm';
 import { resolveTerms } from './resolveTerms';
-import { scoreSections, type SectionScore } from './scoreSections';
+import { scoreSections } from './scoreSections';
 import { createPhraseMatcher } from '../text/matchers';
+import { LEGAL_QUESTION_WORDS } from '../words/stopWords';
 
 const MIN_CANDIDATE_SCORE = 0.35;
-const MIN_CONFIDENCE = 0.85;
-const PRECISION_CONFIDENCE_FACTOR = 0.3;
-/** One shared word is usually a coincidence ("sports car"), so it needs a high score. */
-const MIN_SINGLE_TERM_SCORE = 0.95;
-const MIN_SUBJECT_TERM_COUNT = 2;
-const MIN_SECTION_TERM_COUNT = 3;
 
 /** A shorter query names a subject; a longer one may be a passage recalled from the text. */
 const MIN_PASSAGE_WORD_COUNT = 4;
@@ -25,15 +21,6 @@ export interface Candidate extends BestMatch {
   score: number;
   /** False when the match may be a coincidence. */
   isConfident: boolean;
-}
-
-function isConfidentMatch(sectionScore: SectionScore, queryTermCount: number): boolean {
-  const { score, termCount, bestSubject } = sectionScore;
-  const hasEnoughTerms =
-    (bestSubject?.termCount ?? 0) >= Math.min(queryTermCount, MIN_SUBJECT_TERM_COUNT) ||
-    termCount >= MIN_SECTION_TERM_COUNT;
-  if (!hasEnoughTerms) return score >= MIN_SINGLE_TERM_SCORE;
-  return score + PRECISION_CONFIDENCE_FACTOR * (bestSubject?.precision ?? 0) >= MIN_CONFIDENCE;
 }
 
 /** Returns the bonus for each query term, keyed by section position. */
@@ -65,15 +52,18 @@ export function rankCandidates(
   const wordIndex = index.getWordIndex();
   const matches = resolveTerms(wordIndex, words).map((term) => matchTerm(wordIndex, term));
   const termCount = matches.filter((match) => !match.isGeneric).length;
-  const passageBonuses = computePassageBonuses(index, words, textMatches);
+  const sectionScores = scoreSections(wordIndex, matches);
+  const isSubjectName = sectionScores.some((score) => isExactSubjectMatch(score, termCount));
+  const passageBonuses = computePassageBonuses(index, words, isSubjectName ? [] : textMatches);
+  const isLegalQuestion = words.some((word) => LEGAL_QUESTION_WORDS.has(word));
 
   const candidates: Candidate[] = [];
-  for (const sectionScore of scoreSections(wordIndex, matches)) {
+  for (const sectionScore of sectionScores) {
     const { position, bestSubject } = sectionScore;
     const section = index.constitution.sections[position];
     const score = sectionScore.score + termCount * (passageBonuses.get(position) ?? 0);
     if (!section || score < MIN_CANDIDATE_SCORE) continue;
-    const isConfident = isConfidentMatch({ ...sectionScore, score }, termCount);
+    const isConfident = isConfidentMatch({ ...sectionScore, score }, termCount, isLegalQuestion);
     candidates.push({ section, topic: bestSubject?.subject.topic ?? null, score, isConfident });
   }
   return candidates.sort(

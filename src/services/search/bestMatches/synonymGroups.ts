@@ -32,7 +32,7 @@ export const EQUIVALENT_GROUPS: string[][] = [
 export const SYNONYM_GROUPS: string[][] = [
   ['abroad', 'overseas', 'ibang bansa'],
   ['accused', 'suspect', 'defendant', 'akusado', 'suspek'],
-  ['age', 'old', 'edad', 'gulang'],
+  ['age', 'old', 'edad', 'gulang', 'ilang taon'],
   ['amend', 'change', 'revise', 'baguhin', 'amyenda', 'palitan'],
   ['appoint', 'choose', 'chosen', 'pick', 'select', 'hirang', 'magtalaga'],
   ['approve', 'concur', 'ratify', 'confirm'],
