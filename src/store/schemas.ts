@@ -55,7 +55,12 @@ export const noteRecordSchema: v.GenericSchema<NoteRecord> = v.object({
 
 export const draftRecordSchema: v.GenericSchema<DraftRecord> = v.object({
   id: idSchema,
-  draft: v.object({ sectionId: idSchema, body: v.string(), savedAt: timestampSchema }),
+  draft: v.object({
+    sectionId: idSchema,
+    noteId: v.nullable(idSchema),
+    body: v.string(),
+    savedAt: timestampSchema,
+  }),
 });
 
 export const recentReadSchema: v.GenericSchema<RecentRead> = v.object({

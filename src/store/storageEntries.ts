@@ -58,6 +58,7 @@ export function createSettingsEntry(contentVersion: string): StorageEntry<Settin
     font: v.fallback(v.picklist(READER_FONTS), 'serif'),
     pageTone: v.fallback(v.picklist(PAGE_TONES), 'paper'),
     theme: v.fallback(v.picklist(THEME_PREFERENCES), 'system'),
+    hasSeenFocusHint: v.fallback(v.boolean(), false),
     contentVersion: v.fallback(v.string(), contentVersion),
   });
   const defaultData: Settings = v.getFallbacks(schema);

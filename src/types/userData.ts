@@ -15,6 +15,7 @@ export interface Settings {
   font: ReaderFont;
   pageTone: PageTone;
   theme: ThemePreference;
+  hasSeenFocusHint: boolean;
   /** The content version that was bundled when the settings were last saved. */
   contentVersion: string;
 }
@@ -34,6 +35,8 @@ export interface Note {
 
 export interface NoteDraft {
   sectionId: string;
+  /** The note that the draft edits; null when the editor showed none. */
+  noteId: string | null;
   body: string;
   savedAt: string;
 }

@@ -88,7 +88,13 @@ describe('a pins list with one invalid record', () => {
 });
 
 describe('settings with one invalid field', () => {
-  const validFields = { font: 'sans', pageTone: 'night', theme: 'dark', contentVersion: 'v0' };
+  const validFields = {
+    font: 'sans',
+    pageTone: 'night',
+    theme: 'dark',
+    hasSeenFocusHint: true,
+    contentVersion: 'v0',
+  };
   const settings = serializeData({ ...validFields, textSize: 'huge' });
 
   it('use the default for that field only', async () => {

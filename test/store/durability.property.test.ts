@@ -100,7 +100,7 @@ async function expectStorageToMatchModel({ model, userStore }: Context) {
   expect(store.state.getState().settings.textSize).toBe(model.textSize);
   for (const [sectionId, body] of Object.entries(model.draftBodies)) {
     const { draft, note } = await store.actions.loadNoteEditorData(sectionId);
-    expect((draft ?? note)?.body).toBe(body);
+    expect((draft ?? note)?.body ?? '').toBe(body);
   }
 }
 

@@ -14,6 +14,7 @@ describe('the format version 1 fixture', () => {
         font: 'sans',
         pageTone: 'sepia',
         theme: 'dark',
+        hasSeenFocusHint: true,
         contentVersion: 'v0',
       },
       pins: [
@@ -60,6 +61,7 @@ describe('the format version 1 fixture', () => {
     const { actions } = await startStoreWithValues(userDataV1);
     expect((await actions.loadNoteEditorData('V-1')).draft).toEqual({
       sectionId: 'V-1',
+      noteId: null,
       body: 'An unsaved draft',
       savedAt: '2026-03-05T12:00:00.000Z',
     });

@@ -19,6 +19,7 @@ describe('loadUserData', () => {
         font: 'serif',
         pageTone: 'paper',
         theme: 'system',
+        hasSeenFocusHint: false,
         contentVersion: 'v1',
       },
       pins: [],
@@ -80,6 +81,7 @@ it('persists concurrent settings changes with the bundled contentVersion', async
     font: 'sans',
     pageTone: 'night',
     theme: 'dark',
+    hasSeenFocusHint: true,
     contentVersion: 'v1',
   });
 });

@@ -36,8 +36,11 @@ export function createNoteValues(bodiesBySectionId: Record<string, string>) {
   );
 }
 
-export function createDraftValues(sectionId: string, body: string) {
-  const record = { id: `draft-${sectionId}`, draft: { sectionId, body, savedAt: TIMESTAMP } };
+export function createDraftValues(sectionId: string, body: string, noteId: string | null = null) {
+  const record = {
+    id: `draft-${sectionId}`,
+    draft: { sectionId, noteId, body, savedAt: TIMESTAMP },
+  };
   return { [`draft:${sectionId}`]: serializeData(record) };
 }
 

@@ -8,7 +8,7 @@ export interface DraftRepository {
   getSeenDraftId: (sectionId: string) => string | null;
   /** Never rejects. */
   loadDraft: (sectionId: string) => Promise<ReadResult<DraftRecord | null>>;
-  writeDraft: (sectionId: string, body: string) => Promise<void>;
+  writeDraft: (sectionId: string, noteId: string | null, body: string) => Promise<void>;
   removeDraft: (sectionId: string) => Promise<void>;
 }
 
@@ -37,10 +37,10 @@ export function createDraftRepository(
       seenDraftIds.set(sectionId, result.data?.id);
       return result;
     },
-    writeDraft: (sectionId, body) =>
+    writeDraft: (sectionId, noteId, body) =>
       replaceRecord(sectionId, {
         id: generateId(),
-        draft: { sectionId, body, savedAt: new Date().toISOString() },
+        draft: { sectionId, noteId, body, savedAt: new Date().toISOString() },
       }),
     removeDraft: (sectionId) => replaceRecord(sectionId, null),
   };

@@ -8,6 +8,7 @@ import { createNoteEntry } from '../storageEntries';
 import { createDraftRepository } from './createDraftRepository';
 import { createNoteUpdate } from './createNoteCache';
 import type { NoteDependencies } from './noteDependencies';
+import { hasUnsavedChanges } from './noteEditing';
 import { UnseenNoteError } from './UnseenNoteError';
 
 type NoteActions = Pick<
@@ -50,9 +51,13 @@ export function createNoteActions({
     };
   }
 
+  function getSeenNote(sectionId: string): Note | null {
+    return emptyEditorSectionIds.has(sectionId) ? null : noteCache.getNote(sectionId);
+  }
+
   function assertNoteWasSeen(storedNote: Note): void {
     const { sectionId } = storedNote;
-    if (noteCache.getNote(sectionId) && !emptyEditorSectionIds.has(sectionId)) return;
+    if (getSeenNote(sectionId)) return;
     emptyEditorSectionIds.add(sectionId);
     noteCache.updateNote({ sectionId, note: storedNote, isUnreadable: false });
     throw new UnseenNoteError(sectionId);
@@ -88,7 +93,7 @@ export function createNoteActions({
       }));
     } catch (error) {
       // The editor must reload before it can save, and the draft carries `body` across the reload.
-      if (error instanceof UnseenNoteError) await ignoreFailure(drafts.writeDraft(sectionId, body));
+      if (error instanceof UnseenNoteError) await ignoreFailure(saveDraft(sectionId, body));
       throw error;
     }
     await ignoreFailure(drafts.removeDraft(sectionId));
@@ -104,9 +109,10 @@ export function createNoteActions({
   }
 
   function saveDraft(sectionId: string, body: string): Promise<void> {
-    return body === noteCache.getNote(sectionId)?.body
-      ? drafts.removeDraft(sectionId)
-      : drafts.writeDraft(sectionId, body);
+    const note = getSeenNote(sectionId);
+    return hasUnsavedChanges(note, body)
+      ? drafts.writeDraft(sectionId, note?.id ?? null, body)
+      : drafts.removeDraft(sectionId);
   }
 
   return {
