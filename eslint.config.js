@@ -1,5 +1,5 @@
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** A layer imports only from itself and the layers after it. */
 const LAYERS = ['app', 'components', 'hooks', 'store', 'services', 'types'];
@@ -92,7 +92,7 @@ module.exports = defineConfig([
         'error',
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
-          message: 'Colours are defined only in src/services/theme/colors.json.',
+          message: 'Colours are defined only in src/services/theme/tokens.json.',
         },
         {
           selector: 'Property[key.name="fontWeight"]',

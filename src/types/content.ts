@@ -77,6 +77,7 @@ export interface Constitution extends ContentAsset {
   articlesById: ReadonlyMap<string, Article>;
   partsById: ReadonlyMap<string, Part>;
   sectionsById: ReadonlyMap<string, Section>;
+  topicsById: ReadonlyMap<string, Topic>;
   /** Empty when the integrity check passes. */
   integrityErrors: string[];
 }

@@ -8,6 +8,14 @@ export interface UserStore {
   listKeys: () => Promise<string[]>;
 }
 
+export type Unsubscribe = () => void;
+
+export interface ScreenReader {
+  /** Calls `listener` with the current state, and again on each change. */
+  observeEnabled: (listener: (isEnabled: boolean) => void) => Unsubscribe;
+  announceMessage: (message: string) => void;
+}
+
 export interface Services {
   /** Throws when the content asset cannot be read. */
   loadContent: () => LoadedContent;
@@ -16,4 +24,8 @@ export interface Services {
   /** Resolves when the share sheet closes, whether or not the user shared. */
   shareText: (text: string) => Promise<void>;
   generateId: () => string;
+  screenReader: ScreenReader;
+  /** Routes Android's back button to `handler` instead of the navigator. */
+  interceptBackButton: (handler: () => void) => Unsubscribe;
+  hideSplashScreen: () => void;
 }

@@ -13,6 +13,7 @@ export function createConstitution(content: LoadedContent): Constitution {
     articlesById: indexById(asset.articles),
     partsById: indexById(asset.parts),
     sectionsById: indexById(asset.sections),
+    topicsById: indexById(asset.topics),
     integrityErrors: checkIntegrity(content),
   };
 }

@@ -1,0 +1,10 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = [path.resolve(__dirname, '..')];
+// The browser build of expo-sqlite imports a WebAssembly file.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

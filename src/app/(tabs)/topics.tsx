@@ -1,0 +1,50 @@
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TopicList } from '@/components/topics/TopicList';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeading } from '@/components/ui/ScreenHeading';
+import { SearchField } from '@/components/ui/SearchField';
+import { useAnnouncement } from '@/hooks/useScreenReader';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { formatCount } from '@/services/format/formatCount';
+import { filterTopics } from '@/services/search/filterTopics';
+import { spacing } from '@/services/theme/metrics';
+
+export default function TopicsRoute(): ReactNode {
+  const [inputText, setInputText] = useState('');
+  const filterText = useDeferredValue(inputText);
+  const matches = filterTopics(useSearchIndex(), filterText);
+  useAnnouncement(filterText === '' ? null : formatCount(matches.length, 'topic'));
+
+  return (
+    <Screen>
+      <View style={styles.header}>
+        <ScreenHeading title="Topics" />
+        <SearchField
+          icon={ListFilter}
+          label="Filter topics"
+          placeholder="Filter topics"
+          value={inputText}
+          onChangeText={setInputText}
+        />
+      </View>
+      {matches.length > 0 ? (
+        <TopicList matches={matches} filterText={filterText} />
+      ) : (
+        <EmptyState
+          icon={ListFilter}
+          title="No topic matches."
+          message="Try fewer words, or search the full text below."
+          action={{ label: 'Show all topics', onPress: () => setInputText('') }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

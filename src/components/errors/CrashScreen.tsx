@@ -1,0 +1,30 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useEffect } from 'react';
+
+import { AppThemeProvider } from '@/components/root/AppThemeProvider';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { useServices } from '@/hooks/useServices';
+
+/** Renders outside the root layout's providers, possibly while the splash screen is up. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const { hideSplashScreen } = useServices();
+
+  useEffect(() => {
+    hideSplashScreen();
+  }, [hideSplashScreen]);
+
+  return (
+    <AppThemeProvider preference="system">
+      <Screen>
+        <EmptyState
+          icon={TriangleAlert}
+          title="Something went wrong"
+          message="Your notes and pins are safe."
+          action={{ label: 'Try again', onPress: () => void retry() }}
+        />
+      </Screen>
+    </AppThemeProvider>
+  );
+}

@@ -1,0 +1,82 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
+import { useConstitution } from '@/hooks/useConstitution';
+import { useAnnouncement } from '@/hooks/useScreenReader';
+import type { PanelResults } from '@/hooks/useSearch';
+import { formatCount } from '@/services/format/formatCount';
+import { spacing } from '@/services/theme/metrics';
+import type { SearchScope } from '@/types/search';
+
+import { createResultItems, type ResultItem } from './createResultItems';
+import { type ResultActions, ResultRow } from './ResultRow';
+
+const NO_MATCH_ADVICE = 'Check the spelling, or try fewer words.';
+
+interface ResultListProps extends ResultActions {
+  results: PanelResults;
+  scope: SearchScope;
+}
+
+function summarizeResults({
+  citation,
+  bestMatches,
+  noteMatches,
+  textMatches,
+}: PanelResults): string {
+  const phrases = [
+    citation.targets.length > 0 && formatCount(citation.targets.length, 'citation'),
+    citation.message,
+    bestMatches.length > 0 && formatCount(bestMatches.length, 'best match', 'best matches'),
+    noteMatches.length > 0 && formatCount(noteMatches.length, 'note'),
+    textMatches.length > 0 && `${formatCount(textMatches.length, 'section')} in the text`,
+  ];
+  return phrases.filter(Boolean).join(', ') || 'No matches';
+}
+
+function NoResults({ results, scope, onSwitchToAll }: ResultListProps): ReactNode {
+  if (scope === 'all')
+    return <EmptyState icon={SearchX} title="No matches" message={NO_MATCH_ADVICE} />;
+  const hiddenMatches = formatCount(results.hiddenMatchCount, 'section matches', 'sections match');
+  return (
+    <EmptyState
+      icon={SearchX}
+      title="No matches in this scope"
+      message={results.hiddenMatchCount > 0 ? `${hiddenMatches} in All.` : NO_MATCH_ADVICE}
+      action={{ label: 'Switch to All', onPress: onSwitchToAll }}
+    />
+  );
+}
+
+export function ResultList(props: ResultListProps): ReactNode {
+  const { results, scope, onOpen, onSwitchToAll } = props;
+  const listRef = useRef<FlashListRef<ResultItem>>(null);
+  const items = createResultItems(useConstitution(), results);
+  useAnnouncement(summarizeResults(results));
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [results.queryText, scope]);
+
+  if (items.length === 0) return <NoResults {...props} />;
+  return (
+    <List
+      ref={listRef}
+      testID="search-results"
+      data={items}
+      getItemType={(item) => item.kind}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <ResultRow item={item} onOpen={onOpen} onSwitchToAll={onSwitchToAll} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+});

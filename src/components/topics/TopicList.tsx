@@ -1,0 +1,83 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { List } from '@/components/ui/List';
+import { scrollContentStyle, spacing } from '@/services/theme/metrics';
+import type { TopicMatch } from '@/types/search';
+
+import { LetterRail } from './LetterRail';
+import { TopicRow } from './TopicRow';
+
+const VIEWABILITY_CONFIG = { minimumViewTime: 0, itemVisiblePercentThreshold: 30 };
+
+interface TopicListProps {
+  matches: TopicMatch[];
+  filterText: string;
+}
+
+export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
+  const listRef = useRef<FlashListRef<TopicMatch>>(null);
+  const [currentLetter, setCurrentLetter] = useState('A');
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterText]);
+
+  function scrollToLetter(letter: string): void {
+    setCurrentLetter(letter);
+    const index = matches.findIndex(({ topic }) => topic.letter === letter);
+    void listRef.current?.scrollToIndex({ index, animated: false });
+  }
+
+  return (
+    <View style={styles.container}>
+      <List
+        ref={listRef}
+        data={matches}
+        keyExtractor={({ topic }) => topic.id}
+        contentContainerStyle={styles.content}
+        showsVerticalScrollIndicator={false}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
+          if (firstItem?.item) setCurrentLetter(firstItem.item.topic.letter);
+        }}
+        renderItem={({ item: match, index }) => {
+          const { letter } = match.topic;
+          const isFirst = matches[index - 1]?.topic.letter !== letter;
+          return (
+            <>
+              {isFirst && (
+                <AppText role="heading" variant="heading" color="accent" style={styles.letter}>
+                  {letter}
+                </AppText>
+              )}
+              <Card isFirst={isFirst} isLast={matches[index + 1]?.topic.letter !== letter}>
+                <TopicRow {...match} />
+              </Card>
+            </>
+          );
+        }}
+      />
+      <LetterRail
+        availableLetters={[...new Set(matches.map(({ topic }) => topic.letter))]}
+        currentLetter={currentLetter}
+        onSelect={scrollToLetter}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: {
+    paddingBottom: scrollContentStyle.paddingBottom,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xxl,
+  },
+  letter: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,32 @@
+import { type Href, router, useNavigation } from 'expo-router';
+import { useRef } from 'react';
+import { Keyboard } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 300;
+
+interface AppNavigation {
+  pushRoute: (href: Href) => void;
+  goBack: () => void;
+  goHome: () => void;
+}
+
+/** Navigation in which a double tap has the effect of one tap. */
+export function useAppNavigation(): AppNavigation {
+  const navigation = useNavigation();
+  const lastRequestTimeRef = useRef(0);
+
+  function requestNavigation(dispatchAction: () => void): void {
+    // The router queues actions, so the screen is still focused just after the first request.
+    const isRepeat = Math.abs(Date.now() - lastRequestTimeRef.current) < DOUBLE_TAP_INTERVAL_MS;
+    if (isRepeat || !navigation.isFocused()) return;
+    lastRequestTimeRef.current = Date.now();
+    Keyboard.dismiss();
+    dispatchAction();
+  }
+
+  return {
+    pushRoute: (href) => requestNavigation(() => router.push(href)),
+    goBack: () => requestNavigation(() => router.back()),
+    goHome: () => requestNavigation(() => router.dismissTo('/')),
+  };
+}
