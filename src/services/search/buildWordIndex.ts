@@ -44,14 +44,13 @@ function addPostings(
   listName: 'phraseIds' | 'positions',
   id: number,
 ): void {
-  normalizedText.split(' ').forEach((word) => {
+  new Set(normalizedText.split(' ')).forEach((word) => {
     let postings = postingsByWord.get(word);
     if (!postings) {
       postings = { phraseIds: [], positions: [], weight: 0 };
       postingsByWord.set(word, postings);
     }
-    const ids = postings[listName];
-    if (ids.length === 0 || ids[ids.length - 1] !== id) ids.push(id);
+    postings[listName].push(id);
   });
 }
 

@@ -1,7 +1,7 @@
 import type { Section, TextRange } from '@/types/content';
 
 import type { SearchIndex } from './createSearchIndex';
-import { findHitRanges } from './text/hits';
+import { findHitRanges, hasAllHits } from './text/hits';
 
 /** Returns sorted, disjoint ranges of `section.text`. The section need not have every word. */
 export function findHighlights(
@@ -10,5 +10,8 @@ export function findHighlights(
   queryText: string,
 ): TextRange[] {
   const normalizedText = index.getNormalizedTexts()[section.position] ?? '';
-  return findHitRanges(section.text, normalizedText, index.getMatchers(queryText));
+  const { required, keywords } = index.getMatchers(queryText);
+  // In a best match for a question, "how" must not highlight "however".
+  const matchers = hasAllHits(normalizedText, required) ? required : keywords;
+  return findHitRanges(section.text, normalizedText, matchers);
 }

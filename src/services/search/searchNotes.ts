@@ -31,7 +31,7 @@ function createNoteSnippet(note: Note, matchers: Matcher[]): Snippet {
 /** Returns the notes that have every word and phrase, by hit count and then latest edit. */
 export function searchNotes(notes: Iterable<Note>, queryText: string): NoteMatch[] {
   const allNotes = [...notes];
-  const matchers = resolveMatchers(allNotes.map(getNormalizedBody), queryText);
+  const matchers = resolveMatchers(allNotes.map(getNormalizedBody), queryText).required;
   return allNotes
     .map((note) => ({
       note,

@@ -5,7 +5,7 @@ import { countHits } from './text/hits';
 
 /** Returns the sections that have every word and phrase, by hit count and then position. */
 export function searchSections(index: SearchIndex, queryText: string): TextMatch[] {
-  const matchers = index.getMatchers(queryText);
+  const matchers = index.getMatchers(queryText).required;
   const normalizedTexts = index.getNormalizedTexts();
   const matches: TextMatch[] = [];
   index.constitution.sections.forEach((section, position) => {

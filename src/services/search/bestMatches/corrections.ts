@@ -1,8 +1,11 @@
+import type { WordIndex } from '../buildWordIndex';
 import { findWordsByPrefix } from '../words/findWordsByPrefix';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_FIRST_LETTER_EDIT = 7;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const MIN_LENGTH_FOR_REPLACEMENT = 6;
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const DIGIT_PATTERN = /\d/;
 
 /** An edit inserts, deletes or replaces a letter, or swaps two adjacent letters. */
@@ -23,12 +26,22 @@ function isWithinEdits(first: string, second: string, maxEdits: number): boolean
   );
 }
 
-/** Returns the words of `vocabulary` nearest in spelling to `word` that share its first letter. */
-export function findCorrections(vocabulary: string[], word: string): string[] {
+function listFirstLetterEdits(word: string): string[] {
+  if (word.length < MIN_LENGTH_FOR_FIRST_LETTER_EDIT) return [];
+  const rest = word.slice(1);
+  const swapped = word.charAt(1) + word.charAt(0) + word.slice(2);
+  return [rest, swapped, ...[...ALPHABET].flatMap((letter) => [letter + rest, letter + word])];
+}
+
+/** Returns the indexed words nearest in spelling to `word`, which is not itself indexed. */
+export function findCorrections({ vocabulary, postingsByWord }: WordIndex, word: string): string[] {
   if (word.length < MIN_LENGTH_FOR_ONE_EDIT || DIGIT_PATTERN.test(word)) return [];
   const candidates = findWordsByPrefix(vocabulary, word.charAt(0));
-  const nearest = candidates.filter((candidate) => isWithinEdits(word, candidate, 1));
-  if (nearest.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS) return nearest;
+  const nearestWords = [
+    ...candidates.filter((candidate) => isWithinEdits(word, candidate, 1)),
+    ...listFirstLetterEdits(word).filter((edit) => postingsByWord.has(edit)),
+  ];
+  if (nearestWords.length > 0 || word.length < MIN_LENGTH_FOR_TWO_EDITS) return nearestWords;
   return candidates.filter((candidate) => isWithinEdits(word, candidate, 2));
 }
 

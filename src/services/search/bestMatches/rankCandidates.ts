@@ -3,11 +3,11 @@ import type { BestMatch, TextMatch } from '@/types/search';
 import type { SearchIndex } from '../createSearchIndex';
 import { parseSearchQuery } from '../parseSearchQuery';
 import { isConfidentMatch, isExactSubjectMatch } from './confidence';
-import { spellOutSymbols } from './figures';
 import { matchTerm } from './matchTerm';
 import { resolveTerms } from './resolveTerms';
 import { scoreSections } from './scoreSections';
 import { createPhraseMatcher } from '../text/matchers';
+import { spellOutSymbols } from '../words/figures';
 import { LEGAL_QUESTION_WORDS } from '../words/stopWords';
 
 const MIN_CANDIDATE_SCORE = 0.35;

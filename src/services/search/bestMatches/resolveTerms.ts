@@ -1,4 +1,4 @@
-import type { WordIndex } from '../buildWordIndex';
+import type { Postings, WordIndex } from '../buildWordIndex';
 import { findSequenceVariants, findWordVariants, type Variant } from './variants';
 import { FILLER_WORDS, GENERIC_WORDS } from '../words/stopWords';
 
@@ -13,10 +13,11 @@ export interface Term {
 }
 
 function selectBestVariants(variants: Variant[]): Variant[] {
-  const seenPostings = new Set<Variant['postings']>();
-  return variants
-    .sort((first, second) => second.similarity - first.similarity)
-    .filter(({ postings }) => !seenPostings.has(postings) && seenPostings.add(postings));
+  const bestVariants = new Map<Postings, Variant>();
+  for (const variant of variants.sort((first, second) => second.similarity - first.similarity)) {
+    if (!bestVariants.has(variant.postings)) bestVariants.set(variant.postings, variant);
+  }
+  return [...bestVariants.values()];
 }
 
 export function resolveTerms(index: WordIndex, words: string[]): Term[] {

@@ -5,7 +5,7 @@ import type { Candidate } from './rankCandidates';
 
 const MAX_BEST_MATCH_COUNT = 3;
 /** A row that scores less than this share of the first row's score is omitted. */
-const MIN_SCORE_RATIO = 0.65;
+const MIN_SCORE_RATIO = 0.5;
 
 export function selectBestMatches(candidates: Candidate[], scope: SearchScope): BestMatch[] {
   const topCandidates = candidates

@@ -1,5 +1,5 @@
-import { listNumberSpellings } from './figures';
 import { EQUIVALENT_GROUPS, SYNONYM_GROUPS } from './synonymGroups';
+import { listNumberSpellings } from '../words/figures';
 
 export interface Synonym {
   /** One or more normalized words. */

@@ -91,7 +91,7 @@ function lookUpCompoundParts(index: WordIndex, word: string): Variant[] {
 }
 
 function lookUpCorrections(index: WordIndex, word: string): Variant[] {
-  return findCorrections(index.vocabulary, word).flatMap((correction) => {
+  return findCorrections(index, word).flatMap((correction) => {
     const factor = isLikelyTypo(word, correction) ? SIMILARITY.correction : SIMILARITY.unlikely;
     return lookUpRelatedWords(index, correction).map(({ postings, similarity }) => ({
       postings,

@@ -28,10 +28,13 @@ function mergeRanges(
   return merged;
 }
 
+export function hasAllHits(normalizedText: string, matchers: Matcher[]): boolean {
+  return matchers.every((matcher) => matcher(normalizedText, 0) !== null);
+}
+
 /** Returns 0 unless every matcher has a hit. */
 export function countHits(normalizedText: string, matchers: Matcher[]): number {
-  const hasAllHits = matchers.every((matcher) => matcher(normalizedText, 0) !== null);
-  return hasAllHits ? findHits(normalizedText, matchers).length : 0;
+  return hasAllHits(normalizedText, matchers) ? findHits(normalizedText, matchers).length : 0;
 }
 
 /** Returns sorted ranges of `sourceText`. Hits with only spaces or hyphens between form one. */

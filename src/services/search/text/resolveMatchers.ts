@@ -1,4 +1,5 @@
 import { parseSearchQuery } from '../parseSearchQuery';
+import { hasAllHits } from './hits';
 import {
   createCompoundMatcher,
   createPhraseMatcher,
@@ -8,11 +9,18 @@ import {
   type Matcher,
 } from './matchers';
 import { findVerbBases, listInflections } from '../words/inflections';
-import { STOP_WORDS } from '../words/stopWords';
+import { FILLER_WORDS, GENERIC_WORDS, STOP_WORDS } from '../words/stopWords';
 
 /** Thai, Lao, Burmese, Khmer, Japanese and Chinese put no space between words. */
 const UNSPACED_SCRIPT_PATTERN =
   /[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3040-\u30ff\u3400-\u9fff]/;
+
+export interface QueryMatchers {
+  /** One for each phrase and word that a text match must have. */
+  required: Matcher[];
+  /** The members of `required` that are not filler or generic words. */
+  keywords: Matcher[];
+}
 
 function hasHit(texts: string[], matcher: Matcher): boolean {
   return texts.some((text) => matcher(text, 0) !== null);
@@ -27,7 +35,7 @@ function isSplitCompound(texts: string[], firstWord: string, secondWord: string)
   if (STOP_WORDS.has(firstWord) || STOP_WORDS.has(secondWord)) return false;
   if (!hasHit(texts, createInflectionMatcher(firstWord + secondWord))) return false;
   const matchers = [firstWord, secondWord].map(createInflectionMatcher);
-  return !texts.some((text) => matchers.every((matcher) => matcher(text, 0) !== null));
+  return !texts.some((text) => hasAllHits(text, matchers));
 }
 
 function joinCompounds(texts: string[], words: string[]): string[] {
@@ -66,15 +74,18 @@ function resolvePhrase(words: string[]): Matcher {
     : createPhraseMatcher(words);
 }
 
-/** Returns one matcher for each phrase and significant word of `queryText`. */
-export function resolveMatchers(normalizedTexts: string[], queryText: string): Matcher[] {
+export function resolveMatchers(normalizedTexts: string[], queryText: string): QueryMatchers {
   const { words, phrases } = parseSearchQuery(queryText);
   const uniqueWords = [...new Set(joinCompounds(normalizedTexts, words))];
   const significantWords = uniqueWords.filter((word) => !STOP_WORDS.has(word));
   const hasOnlyStopWords = significantWords.length === 0 && phrases.length === 0;
-  const requiredWords = hasOnlyStopWords ? uniqueWords : significantWords;
-  return [
-    ...requiredWords.map((word) => resolveWord(normalizedTexts, word)),
-    ...phrases.map(resolvePhrase),
-  ];
+
+  const required = phrases.map(resolvePhrase);
+  const keywords = [...required];
+  for (const word of hasOnlyStopWords ? uniqueWords : significantWords) {
+    const matcher = resolveWord(normalizedTexts, word);
+    required.push(matcher);
+    if (!FILLER_WORDS.has(word) && !GENERIC_WORDS.has(word)) keywords.push(matcher);
+  }
+  return { required, keywords };
 }

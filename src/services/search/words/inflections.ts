@@ -7,10 +7,11 @@ const DOUBLING_PATTERN = /[^aeiou][aeiou][^aeiouwxy]$|quit$/;
 const ONE_SYLLABLE_PATTERN = /^[^aeiouy]+[aeiou][^aeiou]$/;
 const PLURAL_SUFFIX_PATTERN = /(?:s|men|children)$/;
 const VERB_SUFFIX_PATTERN = /(?:ed|ings?|ments?)$/;
+const INITIALISM_PATTERN = /^[^aeiou]{2}$/;
 const LATIN_WORD_PATTERN = /^[a-z]+$/;
 
 /** Words that are spelled like an inflection of an unrelated word. */
-const FALSE_INFLECTIONS = new Set(['news', 'feed', 'seed', 'evening', 'united']);
+const FALSE_INFLECTIONS = new Set(['news', 'press', 'feed', 'seed', 'evening', 'united']);
 
 function listPlurals(base: string): string[] {
   const irregular = base.replace(/man$/, 'men').replace(/child$/, 'children');
@@ -59,6 +60,7 @@ export function findVerbBases(word: string): string[] {
 
 /** Returns `word`, its singular, and their plural, possessive, -ed, -ing and -ment forms. */
 export function listInflections(word: string): string[] {
+  if (INITIALISM_PATTERN.test(word)) return [word, `${word}s`];
   if (!isInflectable(word)) return [word];
   const bases = PLURAL_SUFFIX_PATTERN.test(word) ? [word, ...findBases(word, listPlurals)] : [word];
   const forms = bases.flatMap((base) => listPlurals(base).concat(listVerbForms(base)));

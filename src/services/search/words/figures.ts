@@ -1,4 +1,4 @@
-import { splitWords } from '../words/normalizeText';
+import { splitWords } from './normalizeText';
 
 const SMALL_NUMBERS = splitWords(`
   zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
@@ -14,6 +14,11 @@ function spellNumber(value: number): string {
   return SMALL_NUMBERS[value] ?? `${TENS[Math.floor(value / 10)]} ${unit}`.trim();
 }
 
+function spellFraction(_match: string, numerator: string, denominator: string): string {
+  const pluralSuffix = numerator === '1' ? '' : 's';
+  return `${spellNumber(Number(numerator))} ${DENOMINATORS[denominator]}${pluralSuffix}`;
+}
+
 /** Returns each number below 100 as a figure and in words: ["24", "twenty four"]. */
 export function listNumberSpellings(): string[][] {
   return Array.from({ length: 100 }, (_, value) => [String(value), spellNumber(value)]);
@@ -23,10 +28,6 @@ export function listNumberSpellings(): string[][] {
 export function spellOutSymbols(queryText: string): string {
   return queryText
     .replace(FRACTION_CHARACTER_PATTERN, (character) => ` ${character.normalize('NFKD')} `)
-    .replace(
-      FRACTION_PATTERN,
-      (_, numerator: string, denominator: string) =>
-        `${spellNumber(Number(numerator))} ${DENOMINATORS[denominator]}${numerator === '1' ? '' : 's'}`,
-    )
+    .replace(FRACTION_PATTERN, spellFraction)
     .replace(/(\d) ?%/g, '$1 percent ');
 }
