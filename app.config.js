@@ -27,6 +27,8 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The stack's status bar options require this, and iOS 27 ignores the app-level alternative.
+    infoPlist: { UIViewControllerBasedStatusBarAppearance: true },
   },
   android: {
     package: APPLICATION_ID,
