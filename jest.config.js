@@ -12,6 +12,8 @@ function createPlatformProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/{app,components,hooks,store,services}/**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.ts'],
+    clearMocks: true,
     transform: {
       [SCRIPT_PATTERN]: [transformer, { ...options, caller }],
       '\\.mjs$': [transformer, options],

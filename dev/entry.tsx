@@ -10,10 +10,14 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { browserStandIns } from './browserStandIns';
+import { suppressNonTapClicks } from './suppressNonTapClicks';
 
 void SplashScreen.preventAutoHideAsync();
 
-const services = Platform.OS === 'web' ? { ...deviceServices, ...browserStandIns } : deviceServices;
+const isBrowser = Platform.OS === 'web';
+const services = isBrowser ? { ...deviceServices, ...browserStandIns } : deviceServices;
+
+if (isBrowser) suppressNonTapClicks();
 
 function Providers({ children }: PropsWithChildren): ReactNode {
   return <ServicesContext value={services}>{children}</ServicesContext>;

@@ -6,7 +6,11 @@ export const PREVIEW_PORT = 8173;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 const PREVIEW_DIRECTORY = 'dev/dist';
-const CONTENT_TYPES: Record<string, string> = { '.html': 'text/html', '.js': 'text/javascript' };
+const CONTENT_TYPES: Record<string, string> = {
+  '.html': 'text/html',
+  '.js': 'text/javascript',
+  '.wasm': 'application/wasm',
+};
 
 /** Serves the exported preview. A path that is not a file is a route, and gets `index.html`. */
 export function startPreviewServer(): Server {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppProviders } from '@/components/root/AppProviders';
+import { useTheme } from '@/hooks/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
 
@@ -10,17 +11,29 @@ export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
-  const isMotionReduced = useReducedMotion();
   return (
     <AppProviders>
-      <Stack
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
-      >
-        <Stack.Screen name="(tabs)" />
-        {/* The full-screen back gesture of iOS 26 would conflict with the page swipe. */}
-        <Stack.Screen name="reader/[sectionId]" options={{ fullScreenGestureEnabled: false }} />
-        <Stack.Screen name="note/[sectionId]" options={{ presentation: 'modal' }} />
-      </Stack>
+      <RootStack />
     </AppProviders>
+  );
+}
+
+function RootStack(): ReactNode {
+  const { statusBarStyle } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'none' : 'default',
+        // On iOS the top screen's options control the status bar, and `StatusBar` is ignored.
+        statusBarStyle,
+      }}
+    >
+      <Stack.Screen name="(tabs)" />
+      {/* The full-screen back gesture of iOS 26 would conflict with the page swipe. */}
+      <Stack.Screen name="reader/[sectionId]" options={{ fullScreenGestureEnabled: false }} />
+      <Stack.Screen name="note/[sectionId]" options={{ presentation: 'modal' }} />
+    </Stack>
   );
 }

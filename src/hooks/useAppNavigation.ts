@@ -10,6 +10,12 @@ interface AppNavigation {
   goHome: () => void;
 }
 
+/** A link that arrives during start-up opens its screen with no screen under it. */
+export function leaveScreen(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
 /** Navigation in which a double tap has the effect of one tap. */
 export function useAppNavigation(): AppNavigation {
   const navigation = useNavigation();
@@ -26,7 +32,7 @@ export function useAppNavigation(): AppNavigation {
 
   return {
     pushRoute: (href) => requestNavigation(() => router.push(href)),
-    goBack: () => requestNavigation(() => router.back()),
+    goBack: () => requestNavigation(leaveScreen),
     goHome: () => requestNavigation(() => router.dismissTo('/')),
   };
 }

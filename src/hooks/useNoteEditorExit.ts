@@ -1,6 +1,7 @@
-import { router, usePreventRemove } from 'expo-router';
+import { usePreventRemove } from 'expo-router';
 import { useEffect } from 'react';
 
+import { leaveScreen } from './useAppNavigation';
 import { useConfirmation } from './useConfirmation';
 import type { NoteEditorState } from './useNoteEditor';
 
@@ -24,7 +25,7 @@ export function useNoteEditorExit(editor: NoteEditorState): NoteEditorExit {
   );
 
   useEffect(() => {
-    if (editor.isFinished) router.back();
+    if (editor.isFinished) leaveScreen();
   }, [editor.isFinished]);
 
   function confirmDeletion(message: string): void {

@@ -9,6 +9,8 @@ import {
 } from '@/services/reader/scrollGeometry';
 import type { ControlHeights, PageLayout, ScrollTarget } from '@/types/reader';
 
+import { useTimeout } from './useTimeout';
+
 /** Continuous downward travel, in points, that counts as the user scrolling down. */
 const SCROLL_DOWN_DISTANCE = 16;
 /** Native offsets and sizes are rounded to whole pixels. */
@@ -46,6 +48,8 @@ export function usePageScroll(options: PageScrollOptions): PageScroll {
   } = options;
   const targetRef = useRef(initialTarget);
   const offsetRef = useRef(0);
+  const isLayoutChangingRef = useRef(false);
+  const { startTimeout, cancelTimeout } = useTimeout(0);
   const downwardDistanceRef = useRef(0);
   const measurementsRef = useRef<Measurements>({
     viewportHeight: 0,
@@ -54,13 +58,22 @@ export function usePageScroll(options: PageScrollOptions): PageScroll {
     paragraphHeights: Array.from({ length: paragraphCount }, () => 0),
   });
 
-  function updateMeasurements(changes: Partial<Measurements>): void {
-    measurementsRef.current = { ...measurementsRef.current, ...changes };
+  function scrollToTarget(): void {
+    isLayoutChangingRef.current = false;
     const layout = { ...measurementsRef.current, ...controlHeights };
     if (!isLayoutComplete(layout)) return;
     offsetRef.current = getTargetOffset(layout, targetRef.current);
     scrollViewRef.current?.scrollTo({ y: offsetRef.current, animated: false });
     onProgress(getScrollFraction(layout, offsetRef.current));
+  }
+
+  function updateMeasurements(changes: Partial<Measurements>): void {
+    measurementsRef.current = { ...measurementsRef.current, ...changes };
+    // One layout pass reports each view separately, and can precede the native mount. Scrolling
+    // once afterwards avoids intermediate offsets, which would be read as the user's scrolling.
+    isLayoutChangingRef.current = true;
+    cancelTimeout();
+    startTimeout(scrollToTarget);
   }
 
   function handleScroll(reportedOffset: number, contentHeight: number): void {
@@ -69,7 +82,9 @@ export function usePageScroll(options: PageScrollOptions): PageScroll {
     const offset = Math.max(0, reportedOffset);
     const distance = offset - offsetRef.current;
     const isFromScrollTo = Math.abs(distance) <= ROUNDING_TOLERANCE;
-    const isFromResize = Math.abs(contentHeight - layout.contentHeight) > ROUNDING_TOLERANCE;
+    const isFromResize =
+      isLayoutChangingRef.current ||
+      Math.abs(contentHeight - layout.contentHeight) > ROUNDING_TOLERANCE;
     if (isFromScrollTo || isFromResize || !isLayoutComplete(layout)) return;
 
     offsetRef.current = offset;

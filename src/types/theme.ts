@@ -25,5 +25,7 @@ export type ColorName =
 
 export interface Theme {
   colorScheme: ColorScheme;
+  /** The colour of the status bar's text. */
+  statusBarStyle: ColorScheme;
   colors: Record<ColorName, string>;
 }

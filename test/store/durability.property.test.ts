@@ -49,7 +49,8 @@ const STEPS: Record<string, (context: Context, parameters: StepParameters) => un
   },
   saveDraft: async ({ model, store }, { sectionId, body }) => {
     await store.actions.saveDraft(sectionId, body);
-    model.draftBodies[sectionId] = body;
+    if (body.trim() === '') delete model.draftBodies[sectionId];
+    else model.draftBodies[sectionId] = body;
   },
   discardDraft: async ({ model, store }, { sectionId }) => {
     await store.actions.discardDraft(sectionId);
@@ -100,7 +101,7 @@ async function expectStorageToMatchModel({ model, userStore }: Context) {
   expect(store.state.getState().settings.textSize).toBe(model.textSize);
   for (const [sectionId, body] of Object.entries(model.draftBodies)) {
     const { draft, note } = await store.actions.loadNoteEditorData(sectionId);
-    expect((draft ?? note)?.body ?? '').toBe(body);
+    expect((draft ?? note)?.body).toBe(body);
   }
 }
 

@@ -43,13 +43,16 @@ export default function PinnedRoute(): ReactNode {
           />
         </View>
       )}
-      {listName === 'pinned' && <PinList />}
-      {listName === 'notes' && <NoteList />}
-      {listName === 'recent' && <RecentReadList />}
+      <View testID="pinned-list" style={styles.list}>
+        {listName === 'pinned' && <PinList />}
+        {listName === 'notes' && <NoteList />}
+        {listName === 'recent' && <RecentReadList />}
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  list: { flex: 1 },
 });

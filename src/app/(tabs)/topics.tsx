@@ -11,12 +11,14 @@ import { useAnnouncement } from '@/hooks/useScreenReader';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { formatCount } from '@/services/format/formatCount';
 import { filterTopics } from '@/services/search/filterTopics';
+import { prepareSearchIndex } from '@/services/search/prepareSearchIndex';
 import { spacing } from '@/services/theme/metrics';
 
 export default function TopicsRoute(): ReactNode {
   const [inputText, setInputText] = useState('');
   const filterText = useDeferredValue(inputText);
-  const matches = filterTopics(useSearchIndex(), filterText);
+  const searchIndex = useSearchIndex();
+  const matches = filterTopics(searchIndex, filterText);
   useAnnouncement(filterText === '' ? null : formatCount(matches.length, 'topic'));
 
   return (
@@ -29,6 +31,7 @@ export default function TopicsRoute(): ReactNode {
           placeholder="Filter topics"
           value={inputText}
           onChangeText={setInputText}
+          onFocus={() => prepareSearchIndex(searchIndex)}
         />
       </View>
       {matches.length > 0 ? (

@@ -19,6 +19,7 @@ export function NumberedSectionRow({ section }: { section: Section }): ReactNode
   const badge = section.number !== null && (
     <View
       role="img"
+      collapsable={false}
       aria-label={`Section ${section.number}`}
       style={[styles.badge, { backgroundColor: colors.primaryMuted }]}
     >

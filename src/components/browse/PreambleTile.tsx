@@ -17,7 +17,7 @@ export function PreambleTile(): ReactNode {
 
   return (
     <Card>
-      <Row hasChevron aria-label="Preamble" onPress={() => pushRoute(getReaderHref(preamble.id))}>
+      <Row hasChevron onPress={() => pushRoute(getReaderHref(preamble.id))}>
         <AppText variant="subheading" color="primary">
           Preamble
         </AppText>

@@ -19,12 +19,12 @@ export function SectionMarks({ sectionId, isPinHidden }: SectionMarksProps): Rea
   return (
     <View style={styles.marks}>
       {hasPin && (
-        <View role="img" aria-label="Pinned">
+        <View role="img" aria-label="Pinned" collapsable={false}>
           <Icon icon={Pin} color="accent" size={16} isFilled />
         </View>
       )}
       {hasNote && (
-        <View role="img" aria-label="Has a note">
+        <View role="img" aria-label="Has a note" collapsable={false}>
           <Icon icon={NotebookPen} color="accent" size={16} />
         </View>
       )}

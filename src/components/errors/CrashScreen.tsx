@@ -3,9 +3,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useEffect } from 'react';
 
 import { AppThemeProvider } from '@/components/root/AppThemeProvider';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
 import { useServices } from '@/hooks/useServices';
+
+import { ErrorScreen } from './ErrorScreen';
 
 /** Renders outside the root layout's providers, possibly while the splash screen is up. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
@@ -17,14 +17,12 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
 
   return (
     <AppThemeProvider preference="system">
-      <Screen>
-        <EmptyState
-          icon={TriangleAlert}
-          title="Something went wrong"
-          message="Your notes and pins are safe."
-          action={{ label: 'Try again', onPress: () => void retry() }}
-        />
-      </Screen>
+      <ErrorScreen
+        icon={TriangleAlert}
+        title="Something went wrong"
+        message="Your notes and pins are safe."
+        action={{ label: 'Try again', onPress: () => void retry() }}
+      />
     </AppThemeProvider>
   );
 }

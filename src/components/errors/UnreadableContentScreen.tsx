@@ -1,17 +1,14 @@
 import BookX from 'lucide-react-native/icons/book-x';
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Screen } from '@/components/ui/Screen';
+import { ErrorScreen } from './ErrorScreen';
 
 export function UnreadableContentScreen(): ReactNode {
   return (
-    <Screen>
-      <EmptyState
-        icon={BookX}
-        title="The text couldn’t be opened"
-        message="Your notes and pins are safe. Restart Batayan, or update it from your app store. Don’t uninstall it, as that would delete your notes."
-      />
-    </Screen>
+    <ErrorScreen
+      icon={BookX}
+      title="The text couldn’t be opened"
+      message="Your notes and pins are safe. Restart Batayan, or update it from your app store. Don’t uninstall it, as that would delete your notes."
+    />
   );
 }

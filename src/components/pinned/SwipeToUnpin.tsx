@@ -1,12 +1,13 @@
 import PinOff from 'lucide-react-native/icons/pin-off';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { useHorizontalPan } from '@/hooks/useHorizontalPan';
 import { MOTION_TIMING } from '@/hooks/usePresence';
 import { useTheme } from '@/hooks/useTheme';
 import { isSwipeComplete } from '@/services/gestures/isSwipeComplete';
@@ -30,10 +31,9 @@ export function SwipeToUnpin({ sectionId, onUnpin, children }: SwipeToUnpinProps
     void onUnpin().then(() => offsetX.set(0));
   }
 
-  const swipeGesture = usePanGesture({
+  const swipeGesture = useHorizontalPan({
     testID: `unpin-${sectionId}`,
     activeOffsetX: -16,
-    failOffsetY: [-12, 12],
     onUpdate: (event) => {
       'worklet';
       offsetX.set(Math.min(0, event.translationX));
@@ -49,7 +49,7 @@ export function SwipeToUnpin({ sectionId, onUnpin, children }: SwipeToUnpinProps
   });
 
   return (
-    <GestureDetector gesture={swipeGesture} touchAction="pan-y">
+    <GestureDetector gesture={swipeGesture}>
       <View collapsable={false}>
         <Animated.View
           aria-hidden

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useHorizontalPan } from '@/hooks/useHorizontalPan';
 import { MOTION_TIMING } from '@/hooks/usePresence';
 import { isSwipeComplete } from '@/services/gestures/isSwipeComplete';
 
@@ -22,10 +23,9 @@ interface PageSwipeProps {
 export function PageSwipe({ onSwipe, children }: PageSwipeProps): ReactNode {
   const offsetX = useSharedValue(0);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offsetX.get() }] }));
-  const gesture = usePanGesture({
+  const gesture = useHorizontalPan({
     testID: 'page-swipe',
     activeOffsetX: [-20, 20],
-    failOffsetY: [-14, 14],
     hitSlop: HIT_SLOP,
     onUpdate: (event) => {
       'worklet';
@@ -41,7 +41,7 @@ export function PageSwipe({ onSwipe, children }: PageSwipeProps): ReactNode {
   });
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <Animated.View style={[styles.page, slideStyle]}>{children}</Animated.View>
     </GestureDetector>
   );

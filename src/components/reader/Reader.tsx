@@ -1,5 +1,4 @@
-import { useIsFocused } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { Stack } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
@@ -31,10 +30,9 @@ interface ReaderProps {
 
 /** The controls overlay the page, so no line moves when Focus mode hides them. */
 export function Reader({ section, params }: ReaderProps): ReactNode {
-  const { colors, colorScheme } = useTheme();
+  const { colors, statusBarStyle } = useTheme();
   const insets = useSafeAreaInsets();
   const topInset = useStableTopInset();
-  const isScreenFocused = useIsFocused();
   const scrollFraction = useSharedValue(0);
   const navigation = useSectionNavigation(section, scrollFraction);
   const { isFocusMode, enterFocusMode, toggleFocusMode } = useFocusMode();
@@ -55,13 +53,13 @@ export function Reader({ section, params }: ReaderProps): ReactNode {
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background }]}>
-      {isScreenFocused && (
-        <StatusBar
-          animated
-          hidden={isFocusMode}
-          style={colorScheme === 'dark' ? 'light' : 'dark'}
-        />
-      )}
+      <Stack.Screen
+        options={{
+          statusBarHidden: isFocusMode,
+          statusBarAnimation: 'fade',
+          statusBarStyle,
+        }}
+      />
       <ModalBackground isCovered={openSheet !== null}>
         <View
           style={[

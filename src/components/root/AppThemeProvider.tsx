@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { useColorScheme } from 'react-native';
@@ -28,7 +27,6 @@ export function AppThemeProvider({ preference, children }: AppThemeProviderProps
     <ThemeProvider
       value={{ ...navigationTheme, colors: { ...navigationTheme.colors, background } }}
     >
-      <StatusBar style={isDark ? 'light' : 'dark'} />
       <ThemeContext value={theme}>{children}</ThemeContext>
     </ThemeProvider>
   );

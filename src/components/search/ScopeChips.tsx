@@ -28,7 +28,7 @@ export function ScopeChips({ selectedScope, onSelect }: ScopeChipsProps): ReactN
   }, [selectedScope]);
 
   return (
-    <View role="radiogroup" aria-label="Scope">
+    <View role="radiogroup" aria-label="Scope" collapsable={false}>
       <ScrollView
         ref={scrollViewRef}
         horizontal

@@ -1,15 +1,20 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
 import { DragHandle } from '@/components/ui/DragHandle';
 import { FieldFrame } from '@/components/ui/SearchField';
-import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/services/theme/metrics';
+import { useTheme } from '@/hooks/useTheme';
+import { radius, spacing } from '@/services/theme/metrics';
+
+/** At a font scale of 1, the narrowest window that holds the full prompt on one line. */
+const MIN_FULL_PROMPT_WIDTH = 310;
 
 export function SearchHandle({ onOpen }: { onOpen: () => void }): ReactNode {
+  const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
   const pullUpGesture = usePanGesture({
     testID: 'search-pull',
     disableReanimated: true,
@@ -19,15 +24,28 @@ export function SearchHandle({ onOpen }: { onOpen: () => void }): ReactNode {
 
   return (
     <GestureDetector gesture={pullUpGesture}>
-      <View collapsable={false}>
-        <Touchable aria-label="Search" onPress={onOpen} style={styles.handle}>
-          <DragHandle />
+      <View collapsable={false} style={styles.handle}>
+        <DragHandle />
+        <View aria-hidden>
           <FieldFrame icon={Search}>
-            <AppText color="textMuted" numberOfLines={1} style={styles.prompt}>
-              Search a word, topic or citation
+            <AppText color="textMuted" style={styles.prompt}>
+              {width / fontScale >= MIN_FULL_PROMPT_WIDTH
+                ? 'Search a word, topic or citation'
+                : 'Search'}
             </AppText>
           </FieldFrame>
-        </Touchable>
+        </View>
+        <Pressable
+          role="button"
+          aria-label="Search"
+          accessibilityHint="Finds a word, topic or citation"
+          onPress={onOpen}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            styles.button,
+            pressed && { backgroundColor: colors.surface },
+          ]}
+        />
       </View>
     </GestureDetector>
   );
@@ -35,5 +53,6 @@ export function SearchHandle({ onOpen }: { onOpen: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   handle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  button: { borderRadius: radius.sheet, opacity: 0.4 },
   prompt: { flex: 1, paddingRight: spacing.sm },
 });

@@ -24,7 +24,7 @@ interface PageTonePickerProps {
 export function PageTonePicker({ value, onChange }: PageTonePickerProps): ReactNode {
   const { colors } = useTheme();
   return (
-    <View role="radiogroup" aria-label="Page tone" style={styles.swatches}>
+    <View role="radiogroup" aria-label="Page tone" collapsable={false} style={styles.swatches}>
       {PAGE_TONES.map((pageTone) => {
         const isSelected = pageTone === value;
         const swatchStyle = {
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   swatch: {
     flexGrow: 1,
-    minWidth: '30%',
+    minWidth: '31%',
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',

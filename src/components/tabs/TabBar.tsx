@@ -55,7 +55,7 @@ export function TabBar({
     >
       <View style={columnStyle}>
         {hasSearchHandle && <SearchHandle onOpen={onOpenSearch} />}
-        <View role="tablist" style={styles.tabs}>
+        <View role="tablist" collapsable={false} style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
             const tab = TABS_BY_ROUTE_NAME.get(name);
             return (

@@ -38,14 +38,6 @@ export function LetterRail({
     return getLetterAtFraction(availableLetters, event.y / railHeight);
   }
 
-  const gesture = usePanGesture({
-    testID: 'letter-rail',
-    disableReanimated: true,
-    minDistance: 0,
-    onBegin: handleTouchStart,
-    onUpdate: handleTouchMove,
-  });
-
   function handleTouchStart(event: PanGestureEvent): void {
     selectLetter(getTouchedLetter(event));
   }
@@ -54,6 +46,14 @@ export function LetterRail({
     const letter = getTouchedLetter(event);
     if (letter !== touchedLetterRef.current) selectLetter(letter);
   }
+
+  const gesture = usePanGesture({
+    testID: 'letter-rail',
+    disableReanimated: true,
+    minDistance: 0,
+    onBegin: handleTouchStart,
+    onUpdate: handleTouchMove,
+  });
 
   const adjustableProps = getAdjustableProps({
     label: 'Jump to letter',

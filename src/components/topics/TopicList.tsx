@@ -38,6 +38,7 @@ export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
     <View style={styles.container}>
       <List
         ref={listRef}
+        testID="topic-list"
         data={matches}
         keyExtractor={({ topic }) => topic.id}
         contentContainerStyle={styles.content}

@@ -6,7 +6,7 @@ import { spacing } from '@/services/theme/metrics';
 
 export function DragHandle(): ReactNode {
   const { colors } = useTheme();
-  return <View style={[styles.handle, { backgroundColor: colors.border }]} />;
+  return <View testID="drag-handle" style={[styles.handle, { backgroundColor: colors.border }]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,31 +1,33 @@
-import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { type PropsWithChildren, type ReactNode, useLayoutEffect, useState } from 'react';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/**
- * Keeps its children above the keyboard and the bottom inset. It must extend to the bottom of the
- * window: `KeyboardAvoidingView` knows its frame only relative to its parent, so the distance from
- * the window's top is derived from the height.
- */
+const isIos = Platform.OS === 'ios';
+
+/** Keeps its children above the keyboard and the bottom inset. It must end at the window's bottom. */
 export function KeyboardAvoidingArea({ children }: PropsWithChildren): ReactNode {
   const { bottom: bottomInset } = useSafeAreaInsets();
-  const availableHeight = useSafeAreaFrame().height - bottomInset;
-  const [height, setHeight] = useState(availableHeight);
+  const [keyboardHeight, setKeyboardHeight] = useState(0);
 
-  return (
-    <View
-      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
-      style={[styles.fill, { marginBottom: bottomInset }]}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={availableHeight - height}
-        style={styles.fill}
-      >
-        {children}
-      </KeyboardAvoidingView>
-    </View>
-  );
+  // A layout effect subscribes before a child's `autoFocus` opens the keyboard.
+  useLayoutEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(isIos ? 'keyboardWillShow' : 'keyboardDidShow', (event) =>
+        setKeyboardHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener(isIos ? 'keyboardWillHide' : 'keyboardDidHide', () =>
+        setKeyboardHeight(0),
+      ),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  // `keyboardHeight` includes `bottomInset` on iOS, and excludes it on Android.
+  const paddingBottom = isIos
+    ? Math.max(keyboardHeight, bottomInset)
+    : keyboardHeight + bottomInset;
+
+  return <View style={[styles.fill, { paddingBottom }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

@@ -18,12 +18,7 @@ interface MenuItemProps {
 
 export function MenuItem({ icon, label, detail, color, ...rowProps }: MenuItemProps): ReactNode {
   return (
-    <Row
-      aria-label={label}
-      accessibilityHint={detail}
-      leading={<Icon icon={icon} color={color} />}
-      {...rowProps}
-    >
+    <Row leading={<Icon icon={icon} color={color} />} {...rowProps}>
       <AppText color={color}>{label}</AppText>
       {detail !== undefined && (
         <AppText variant="secondary" color="textMuted">

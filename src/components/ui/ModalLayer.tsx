@@ -58,7 +58,7 @@ interface ModalBackgroundProps {
   children: ReactNode;
 }
 
-/** Hides the content behind a `ModalLayer` from screen readers; `aria-modal` is iOS-only. */
+/** Hides the content behind a `ModalLayer` from screen readers; a phone ignores `aria-modal`. */
 export function ModalBackground({ isCovered, children }: ModalBackgroundProps): ReactNode {
   // Without `collapsable={false}`, a change of `aria-hidden` re-parents the native children.
   return (

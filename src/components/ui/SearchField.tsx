@@ -28,7 +28,7 @@ export function FieldFrame({ icon, children }: FieldFrameProps): ReactNode {
 
 interface SearchFieldProps extends Pick<
   AppTextInputProps,
-  'autoFocus' | 'onSubmitEditing' | 'placeholder'
+  'autoFocus' | 'onFocus' | 'onSubmitEditing' | 'placeholder'
 > {
   icon: LucideIcon;
   label: string;

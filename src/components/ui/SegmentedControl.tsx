@@ -39,6 +39,7 @@ export function SegmentedControl<Value extends string>({
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
       aria-label={label}
+      collapsable={false}
       style={[styles.track, { backgroundColor: colors.surfaceMuted }]}
     >
       {segments.map((segment) => {

@@ -23,6 +23,6 @@ export function StackScreen({ children }: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.xs },
+  header: { paddingHorizontal: spacing.xs, paddingTop: 2 },
   content: { flex: 1 },
 });

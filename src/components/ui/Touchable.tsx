@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,10 +14,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 }
 
 /** A `Pressable` with the button role and the app's pressed and disabled states. */
-export function Touchable({ style, ...props }: TouchableProps): ReactNode {
+export function Touchable({ role = 'button', style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable
-      role="button"
+      // iOS has no accessibility trait for the `tab` role.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       {...props}
       style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
     />

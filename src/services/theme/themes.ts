@@ -4,16 +4,21 @@ import type { PageTone } from '@/types/userData';
 import tokens from './tokens.json';
 
 function createAppTheme(colorScheme: ColorScheme): Theme {
-  return { colorScheme, colors: { ...tokens.themes[colorScheme], ...tokens.overlay } };
+  return {
+    colorScheme,
+    statusBarStyle: colorScheme === 'dark' ? 'light' : 'dark',
+    colors: { ...tokens.themes[colorScheme], ...tokens.overlay },
+  };
 }
 
 /** Maps a page tone onto the app theme's colour names, so shared components work in the Reader. */
 function createPageTheme(pageTone: PageTone, colorScheme: ColorScheme): Theme {
   const toneColors = tokens.pageTones[pageTone];
+  const appTheme = createAppTheme(colorScheme);
   return {
-    colorScheme,
+    ...appTheme,
     colors: {
-      ...createAppTheme(colorScheme).colors,
+      ...appTheme.colors,
       ...toneColors,
       surface: toneColors.background,
       surfaceMuted: toneColors.surface,

@@ -1,0 +1,23 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { Finger } from './Finger';
+
+export const test = baseTest.extend<{ finger: Finger; consoleCheck: void }>({
+  finger: async ({ page, context }, provideFixture) => {
+    await provideFixture(new Finger(await context.newCDPSession(page)));
+  },
+  consoleCheck: [
+    async ({ page }, provideFixture) => {
+      const messages = [];
+      page.on('pageerror', (error) => messages.push(error.message));
+      page.on('console', (message) => {
+        if (['error', 'warning'].includes(message.type())) messages.push(message.text());
+      });
+      await provideFixture();
+      expect(messages).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
