@@ -36,6 +36,8 @@ it.each([
   'iphone 15 price',
   'how to lose weight',
   'what time is it',
+  'hello world',
+  'civil code article 3',
 ])('shows nothing for %s', (queryText) => {
   expect(listShownIds(queryText)).toEqual([]);
 });
@@ -43,6 +45,35 @@ it.each([
 it('limits "due process" to Article III in the Bill of Rights scope', () => {
   const articleIds = listShownIds('due process', 'billOfRights').map((id) => id.split('-')[0]);
   expect([...new Set(articleIds)]).toEqual(['III']);
+});
+
+it.each(['ombudsman', 'sandiganbayan', 'mayor'])(
+  'shows nothing for %s in the Bill of Rights scope',
+  (queryText) => {
+    expect(listShownIds(queryText, 'billOfRights')).toEqual([]);
+  },
+);
+
+it.each([
+  ['due process', 'government', 'VI-28'],
+  ['taxes', 'rightsWelfare', 'XIV-4'],
+  ['property', 'economy', 'XII-6'],
+])('keeps the best matches for %s in the %s scope', (queryText, scope, expectedId) => {
+  const { bestMatches } = searchConstitution(index, queryText, scope);
+  expect(listSectionIds(bestMatches)).toContain(expectedId);
+});
+
+it('corrects a sound-alike that is itself an indexed word', () => {
+  expect(listShownIds('imminent domain')[0]).toBe('III-9');
+});
+
+it('lists no text match for the keyword and number of a citation', () => {
+  expect(searchConstitution(index, 'sec 5', 'all').textMatches).toEqual([]);
+});
+
+it('keeps the text matches of a passage that contains a citation', () => {
+  const { textMatches } = searchConstitution(index, 'Section 17 hereof', 'all');
+  expect(listSectionIds(textMatches)).toEqual(['III-12']);
 });
 
 it('does not highlight the stop word in "writ of habeas corpus"', () => {

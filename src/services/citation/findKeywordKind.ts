@@ -1,3 +1,5 @@
+import { isWithinEdits } from '@/services/search/words/isWithinEdits';
+
 import type { KeywordKind } from './citationSyntax';
 
 interface Keyword {
@@ -38,19 +40,9 @@ const KEYWORDS: Keyword[] = [
   { kind: 'of', pattern: /^(?:of|ng)$/ },
 ];
 
-/** One insertion, deletion, substitution or transposition after the first letter is allowed. */
+/** The first letter must match, or "particle" would be a keyword. */
 function isSpellingOf(word: string, spelling: string): boolean {
-  if (word[0] !== spelling[0] || Math.abs(word.length - spelling.length) > 1) return false;
-  let index = 1;
-  while (index < word.length && word[index] === spelling[index]) index += 1;
-  const actual = word.slice(index);
-  const expected = spelling.slice(index);
-  return (
-    actual.slice(1) === expected ||
-    actual === expected.slice(1) ||
-    actual.slice(1) === expected.slice(1) ||
-    actual === expected.charAt(1) + expected.charAt(0) + expected.slice(2)
-  );
+  return word[0] === spelling[0] && isWithinEdits(word, spelling, 1);
 }
 
 export function findKeywordKind(word: string): KeywordKind | null {

@@ -31,9 +31,20 @@ export function parseArticleItem(stream: TokenStream): Division[] | null {
   return partLetters.map((partLetter) => ({ articleRange, partLetter }));
 }
 
+function isHyphenatedPairNext(stream: TokenStream): boolean {
+  return ['arabic', 'hyphen', 'arabic'].every(
+    (kind, offset) => stream.peekToken(offset)?.kind === kind,
+  );
+}
+
 /** Parses "VI, VII and IX-C". `isPlural` is true after "Arts." and "Articles". */
 export function parseArticleList(stream: TokenStream, isPlural: boolean): Division[] | null {
   const { kind: numberKind, value: firstNumber = 0 } = stream.peekToken() ?? {};
+  // "Art. 3-14" cites a section, and "Arts. 3-14" a range of Articles.
+  if (!isPlural && isHyphenatedPairNext(stream)) {
+    stream.acceptToken('arabic');
+    return [{ articleRange: { first: firstNumber, last: firstNumber }, partLetter: null }];
+  }
   const firstItem = parseArticleItem(stream);
   if (!firstItem) return null;
   const otherItems = stream.parseRepeatedly(() => {

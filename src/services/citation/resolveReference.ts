@@ -52,15 +52,11 @@ function resolveSectionRange(
   ];
 }
 
-/** Reads the letter of "Art. IX, Sec. 2(C)" as the part. */
+/** Reads the letter of "Art. IX, Sec. 2(C)" as the part. In "Sec. 2(1)(a)" it is a sub-item. */
 function movePinpointLetterToPart(reference: ProvisionReference): ProvisionReference {
-  const letterStep = reference.pinpoint.find((step) => step.kind === 'letter');
-  if (reference.partLetter !== null || !letterStep) return reference;
-  return {
-    ...reference,
-    partLetter: letterStep.letter.toUpperCase(),
-    pinpoint: reference.pinpoint.filter((step) => step !== letterStep),
-  };
+  const [firstStep, ...pinpoint] = reference.pinpoint;
+  if (reference.partLetter !== null || firstStep?.kind !== 'letter') return reference;
+  return { ...reference, partLetter: firstStep.letter.toUpperCase(), pinpoint };
 }
 
 function describeParts(article: Article, parts: Part[]): string {

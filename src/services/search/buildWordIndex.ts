@@ -27,6 +27,7 @@ export interface WordIndex {
   /** The topics in A–Z order, then the captions. */
   subjects: Subject[];
   /** Indexed by phrase id. */
+  phraseTexts: string[];
   phraseSubjectIds: number[];
   phraseWeights: Float32Array;
   postingsByWord: Map<string, Postings>;
@@ -63,6 +64,7 @@ function getTitles({ articlesById, partsById }: Constitution, section: Section):
 export function buildWordIndex(constitution: Constitution, normalizedTexts: string[]): WordIndex {
   const { sections, sectionsById, topics } = constitution;
   const subjects: Subject[] = [];
+  const phraseTexts: string[] = [];
   const phraseSubjectIds: number[] = [];
   const postingsByWord = new Map<string, Postings>();
 
@@ -72,6 +74,7 @@ export function buildWordIndex(constitution: Constitution, normalizedTexts: stri
       addPostings(postingsByWord, normalizeText(phrase), 'phraseIds', phraseSubjectIds.length);
       phraseSubjectIds.push(subjects.length);
     }
+    phraseTexts.push(...phrases);
     subjects.push({ topic, positions, firstPhraseId });
   };
 
@@ -99,6 +102,7 @@ export function buildWordIndex(constitution: Constitution, normalizedTexts: stri
   return {
     sectionCount: sections.length,
     subjects,
+    phraseTexts,
     phraseSubjectIds,
     phraseWeights,
     postingsByWord,

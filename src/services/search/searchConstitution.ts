@@ -1,3 +1,4 @@
+import { isBareCitation } from '@/services/citation/isBareCitation';
 import { lookUpCitation } from '@/services/citation/lookUpCitation';
 import type { CitationLookup } from '@/types/citation';
 import type { Constitution } from '@/types/content';
@@ -32,6 +33,10 @@ export function searchConstitution(
   scope: SearchScope,
 ): SearchResults {
   const citation = lookUpCitation(index.constitution, queryText);
+  const hasCitation = citation.targets.length > 0 || citation.message !== null;
+  if (hasCitation && isBareCitation(index.constitution, queryText)) {
+    return { citation, bestMatches: [], textMatches: [], hiddenMatchCount: 0 };
+  }
   const allTextMatches = searchSections(index, queryText);
   const candidates = isSubjectQuery(index.constitution, queryText, citation)
     ? rankCandidates(index, queryText, allTextMatches)

@@ -5,6 +5,7 @@ import { createTopicIndex, listSectionIds } from './searchFixtures';
 const index = createTopicIndex([
   { label: 'Aliens', sectionIds: ['IV-1'], aliases: [] },
   { label: 'Local government', sectionIds: ['X-1'], aliases: [] },
+  { label: 'Nuclear weapons', sectionIds: ['II-1'], aliases: [] },
   { label: 'President', sectionIds: ['VII-1'], aliases: [] },
   { label: 'Sixty percent share', sectionIds: ['XII-1'], aliases: [] },
   { label: 'Twenty-four tellers', sectionIds: ['IX-C-1'], aliases: [] },
@@ -21,6 +22,7 @@ it.each([
   ['a wrong first letter', 'sitizenship', 'IV-1'],
   ['swapped letters', 'sufrfage', 'V-1'],
   ['two typos in a long word', 'citezenshp', 'IV-1'],
+  ['a sound-alike that an adjacent word confirms', 'nucular weapons', 'II-1'],
   ['a half-typed last word', 'political fam', 'II-2'],
   ['an English question', 'what does the constitution say about dynasties?', 'II-2'],
   ['a Filipino question', 'ano po ba ang suffrage', 'V-1'],
@@ -63,6 +65,7 @@ it.each([
   'xyzq',
   'chicken adobo recipe',
   'furniture assembly manual',
+  'nucular',
   'what is the',
   '"voting age"',
 ])('returns nothing for %s', (queryText) => {

@@ -1,5 +1,6 @@
 import type { WordIndex } from '../buildWordIndex';
 import { findWordsByPrefix } from '../words/findWordsByPrefix';
+import { isWithinEdits } from '../words/isWithinEdits';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_FIRST_LETTER_EDIT = 7;
@@ -7,24 +8,6 @@ const MIN_LENGTH_FOR_TWO_EDITS = 8;
 const MIN_LENGTH_FOR_REPLACEMENT = 6;
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const DIGIT_PATTERN = /\d/;
-
-/** An edit inserts, deletes or replaces a letter, or swaps two adjacent letters. */
-function isWithinEdits(first: string, second: string, maxEdits: number): boolean {
-  if (maxEdits === 0) return first === second;
-  if (Math.abs(first.length - second.length) > maxEdits) return false;
-
-  let offset = 0;
-  while (offset < first.length && first[offset] === second[offset]) offset++;
-  const isRestWithinEdits = (firstSkip: number, secondSkip: number): boolean =>
-    isWithinEdits(first.slice(offset + firstSkip), second.slice(offset + secondSkip), maxEdits - 1);
-  const isSwap = first[offset] === second[offset + 1] && first[offset + 1] === second[offset];
-  return (
-    isRestWithinEdits(1, 1) ||
-    isRestWithinEdits(1, 0) ||
-    isRestWithinEdits(0, 1) ||
-    (isSwap && isRestWithinEdits(2, 2))
-  );
-}
 
 function listFirstLetterEdits(word: string): string[] {
   if (word.length < MIN_LENGTH_FOR_FIRST_LETTER_EDIT) return [];

@@ -8,7 +8,7 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
 const ENGLISH_FILLER_WORDS = `
   about actually also am any anybody anyone anything been being but can cannot cant could did
   didnt do does doesnt doing dont else even ever get gets getting got had has have having he
-  hello her here hi him his i if im into isnt ive just may me might must my myself our please pls
+  her here hi him his i if im into isnt ive just may me might must my myself our please pls
   really said say says shall she should so some somebody someone something still such talks tell
   than their them then there theres these they this those us v versus vs was we were what whats
   whether which while whom whos whose will would you your`;
@@ -32,9 +32,10 @@ export const GENERIC_WORDS: ReadonlySet<string> = new Set(
   splitWords(`
     1987 according allow allowed allows article basis become clause concept constitution
     constitutional define definition doctrine example examples explain explained explanation
-    happen happens how importance kinds legal legally list mean meaning means mention nature need
-    needed needs ok okay overview philippine philippines possible principle provision provisions
-    regarding reviewer rule rules scope section summary test time types under when where who why`),
+    happen happens hello how importance kinds legal legally list mean meaning means mention
+    nature need needed needs ok okay overview philippine philippines possible principle provision
+    provisions regarding reviewer rule rules scope section summary test time types under when
+    where who why`),
 );
 
 /** Words that suggest a question about the law, whatever its other words are. */
