@@ -38,6 +38,7 @@ module.exports = defineConfig([
   {
     settings: { 'import/resolver': { typescript: true } },
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {

@@ -12,12 +12,14 @@ function findDuplicates(values: string[], getKey: (value: string) => string = St
 
 function* findCaptionErrors({ captions }: EditorialData, texts: SectionTexts): Generator<string> {
   for (const sectionId of Object.keys(captions)) {
-    if (!texts.has(sectionId))
+    if (!texts.has(sectionId)) {
       yield `Unknown sectionId "${sectionId}". Correct it in content/captions/.`;
+    }
   }
   for (const sectionId of texts.keys()) {
-    if (!captions[sectionId])
+    if (!captions[sectionId]) {
       yield `Section "${sectionId}" has no caption. Add one in content/captions/.`;
+    }
   }
 }
 
@@ -42,8 +44,9 @@ function* findTopicErrors({ topics }: EditorialData, texts: SectionTexts): Gener
   }
   for (const { label, sectionIds, aliases } of topics) {
     for (const sectionId of sectionIds) {
-      if (!texts.has(sectionId))
+      if (!texts.has(sectionId)) {
         yield `Unknown sectionId "${sectionId}" in topic "${label}". ${fix}`;
+      }
     }
     for (const value of findDuplicates([...sectionIds, ...aliases])) {
       yield `Topic "${label}" lists "${value}" twice. ${fix}`;

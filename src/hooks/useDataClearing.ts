@@ -1,4 +1,4 @@
-import { formatCount } from '@/services/format/formatCount';
+import { formatCount, formatCounts } from '@/services/format/formatCount';
 import type { StoredCounts } from '@/types/userDataStore';
 
 import { type ConfirmationRequest, useConfirmation } from './useConfirmation';
@@ -36,12 +36,10 @@ function createRecentSearchesPrompt({ recentSearchCount }: StoredCounts): Cleari
 
 function createNotesAndPinsPrompt(counts: StoredCounts): ClearingPrompt {
   const { noteCount, pinCount, draftCount, recoveryCopyCount } = counts;
-  const otherItems = [
-    ...(draftCount > 0 ? [formatCount(draftCount, 'unsaved draft')] : []),
-    ...(recoveryCopyCount > 0
-      ? [formatCount(recoveryCopyCount, 'recovery copy', 'recovery copies')]
-      : []),
-  ].join(' and ');
+  const otherItems = formatCounts(
+    [draftCount, 'unsaved draft'],
+    [recoveryCopyCount, 'recovery copy', 'recovery copies'],
+  );
   return {
     itemCount: noteCount + pinCount + draftCount + recoveryCopyCount,
     title: `Delete ${formatCount(noteCount, 'note')} and ${formatCount(pinCount, 'pin')}?`,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useState } from 'react';
 
 import { useSaveErrorToast } from './useSaveErrorToast';
 import { useIsScreenReaderEnabled } from './useScreenReader';
@@ -32,7 +32,8 @@ export function useFocusMode(): FocusMode {
 
   return {
     isFocusMode,
-    enterFocusMode: () => setIsRequested(true),
+    // A transition renders in slices, between the scroll events that requested it.
+    enterFocusMode: () => startTransition(() => setIsRequested(true)),
     toggleFocusMode: () => setIsRequested((wasRequested) => !wasRequested),
   };
 }

@@ -30,8 +30,9 @@ function getInitialState({
   hasUnreadableData,
 }: NoteEditorData): Pick<NoteEditorState, 'body' | 'notice'> {
   if (!draft) return { body: note?.body ?? '', notice: hasUnreadableData ? 'unreadable' : null };
-  if (note && draft.noteId !== note.id)
+  if (note && draft.noteId !== note.id) {
     return { body: mergeNoteBody(note, draft.body), notice: 'merged' };
+  }
   return { body: draft.body, notice: 'draftRestored' };
 }
 

@@ -1,4 +1,4 @@
-import { usePreventRemove } from 'expo-router';
+import { useIsFocused, usePreventRemove } from 'expo-router';
 import { useEffect } from 'react';
 
 import { leaveScreen } from './useAppNavigation';
@@ -13,6 +13,7 @@ interface NoteEditorExit {
 /** Confirms each exit that would lose text, and closes the screen when editing has finished. */
 export function useNoteEditorExit(editor: NoteEditorState): NoteEditorExit {
   const requestConfirmation = useConfirmation();
+  const isFocused = useIsFocused();
 
   usePreventRemove(editor.hasChanges && !editor.isFinished, () =>
     requestConfirmation({
@@ -25,8 +26,8 @@ export function useNoteEditorExit(editor: NoteEditorState): NoteEditorExit {
   );
 
   useEffect(() => {
-    if (editor.isFinished) leaveScreen();
-  }, [editor.isFinished]);
+    if (editor.isFinished && isFocused) leaveScreen();
+  }, [editor.isFinished, isFocused]);
 
   function confirmDeletion(message: string): void {
     requestConfirmation({

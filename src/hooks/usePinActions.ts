@@ -2,7 +2,7 @@ import { formatShortCitation } from '@/services/citation/formatCitation';
 import type { Section } from '@/types/content';
 import type { Pin } from '@/types/userData';
 
-import { useSaveErrorToast } from './useSaveErrorToast';
+import { SAVE_ERROR_MESSAGE, useSaveErrorToast } from './useSaveErrorToast';
 import { useToast } from './useToast';
 import { useUserDataActions } from './useUserData';
 
@@ -17,6 +17,13 @@ export function usePinActions(): PinActions {
   const { showToast } = useToast();
   const showSaveError = useSaveErrorToast();
 
+  function offerUndo(message: string, pin: Pin): void {
+    showToast(message, {
+      label: 'Undo',
+      onPress: () => actions.restorePin(pin).catch(() => offerUndo(SAVE_ERROR_MESSAGE, pin)),
+    });
+  }
+
   return {
     togglePin: (section) => {
       actions.togglePin(section.id).then((isPinned) => {
@@ -24,11 +31,8 @@ export function usePinActions(): PinActions {
       }, showSaveError);
     },
     removePin: (section, pin) =>
-      actions.removePin(section.id).then(() => {
-        showToast(`Unpinned ${formatShortCitation(section)}`, {
-          label: 'Undo',
-          onPress: () => actions.restorePin(pin).catch(showSaveError),
-        });
-      }, showSaveError),
+      actions
+        .removePin(section.id)
+        .then(() => offerUndo(`Unpinned ${formatShortCitation(section)}`, pin), showSaveError),
   };
 }

@@ -9,10 +9,10 @@ export function useIsScreenReaderEnabled(): boolean {
   return isEnabled;
 }
 
-/** Announces `message` each time it changes to a non-null value. */
-export function useAnnouncement(message: string | null): void {
+/** Announces `message` each time it or `repeatKey` changes, unless it is null. */
+export function useAnnouncement(message: string | null, repeatKey?: string): void {
   const { screenReader } = useServices();
   useEffect(() => {
     if (message !== null) screenReader.announceMessage(message);
-  }, [message, screenReader]);
+  }, [message, repeatKey, screenReader]);
 }

@@ -2,20 +2,14 @@ import { useEffect, useState } from 'react';
 
 import { prepareSearchIndex } from '@/services/search/prepareSearchIndex';
 import { isSearchableQuery } from '@/services/search/queryLimits';
-import { searchConstitution } from '@/services/search/searchConstitution';
-import { searchNotes } from '@/services/search/searchNotes';
-import { MOTION_DURATION_MS } from '@/services/theme/metrics';
-import type { NoteMatch, SearchResults, SearchScope } from '@/types/search';
+import { searchWithNotes } from '@/services/search/searchWithNotes';
+import type { PanelResults, SearchScope } from '@/types/search';
 
+import { useAfterTransition } from './useAfterTransition';
 import { useSearchIndex } from './useSearchIndex';
 import { useUserData } from './useUserData';
 
 const SEARCH_DEBOUNCE_MS = 250;
-
-export interface PanelResults extends SearchResults {
-  queryText: string;
-  noteMatches: NoteMatch[];
-}
 
 interface Search {
   inputText: string;
@@ -34,11 +28,7 @@ export function useSearch(): Search {
   const [queryText, setQueryText] = useState('');
   const [scope, setScope] = useState<SearchScope>('all');
 
-  // Waits for the panel's opening animation, which building the index could stall.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => prepareSearchIndex(index), MOTION_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, [index]);
+  useAfterTransition(() => prepareSearchIndex(index));
 
   useEffect(() => {
     const timeoutId = setTimeout(() => setQueryText(inputText), SEARCH_DEBOUNCE_MS);
@@ -46,11 +36,7 @@ export function useSearch(): Search {
   }, [inputText]);
 
   const results = isSearchableQuery(queryText)
-    ? {
-        ...searchConstitution(index, queryText, scope),
-        noteMatches: searchNotes(notes.values(), queryText),
-        queryText,
-      }
+    ? searchWithNotes(index, notes.values(), queryText, scope)
     : null;
 
   return {

@@ -110,7 +110,8 @@ async function countListItems(
   entry: StorageEntry<readonly unknown[]>,
 ): Promise<number> {
   const { status, data } = await persistence.readEntry(entry);
-  if (status === 'readFailed')
+  if (status === 'readFailed') {
     throw new Error(`Cannot count key "${entry.key}": reading it failed`);
+  }
   return data.length;
 }

@@ -46,3 +46,11 @@ export interface SearchResults {
   /** Sections that the `all` scope would show and the current scope excludes. */
   hiddenMatchCount: number;
 }
+
+export interface PanelResults extends SearchResults {
+  queryText: string;
+  scope: SearchScope;
+  noteMatches: NoteMatch[];
+  /** Matching notes that the current scope excludes. */
+  hiddenNoteCount: number;
+}

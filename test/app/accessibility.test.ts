@@ -15,6 +15,15 @@ function hasHiddenAncestor(element: TestInstance) {
 }
 
 describe('announcements', () => {
+  it('announces the results of a second query that has the same summary', async () => {
+    const app = await renderSearchPanel();
+
+    await enterQuery('xyzq');
+    await enterQuery('qzyx');
+
+    expect(app.screenReader.announcements).toEqual(['No matches', 'No matches']);
+  });
+
   it.each([
     ['Pinned Art. X, Sec. 1', '/reader/X-1', () => pressButton('Pin section')],
     ['Citation copied', '/reader/X-1', () => selectMoreAction(/^Copy citation/)],

@@ -43,8 +43,9 @@ describe('pins', () => {
   it('lists a section pinned in the Reader first', async () => {
     await renderPins(['III-1']);
 
-    for (const name of [/Protection of boats/, 'Next section', 'Pin section', 'Back'])
+    for (const name of [/Protection of boats/, 'Next section', 'Pin section', 'Back']) {
       await pressButton(name);
+    }
 
     expect(getListedCitations()).toEqual(['Art. III, Sec. 2', 'Art. III, Sec. 1']);
   });
@@ -160,4 +161,15 @@ describe('a detached note', () => {
 
     expect(getHeading('Notes you write appear here')).toBeOnTheScreen();
   });
+});
+
+it('offers Undo again when restoring a pin fails', async () => {
+  const app = await renderApp('/pinned', { storedValues: createPinValues(['V-1']) });
+  await performSwipe('unpin-V-1', { translationX: -120 });
+  app.userStore.failNextWrite('pins');
+
+  await pressButton('Undo');
+  await pressButton('Undo');
+
+  expect(getListedCitations()).toEqual(['Art. V, Sec. 1']);
 });

@@ -67,7 +67,7 @@ describe('matches outside the scope', () => {
   it('are counted in the empty state', async () => {
     await renderScopedSearch('Economy', 'due process');
 
-    expect(screen.getByText('2 sections match in All.')).toBeOnTheScreen();
+    expect(screen.getByText('Found 2 sections outside it.')).toBeOnTheScreen();
   });
 
   it('are not offered in the All scope', async () => {

@@ -8,7 +8,13 @@ import {
   runAccessibilityAction,
 } from '../support/events';
 import { beginPan } from '../support/gestures';
-import { getButton, getHeading, getListedCitations, getTextContent } from '../support/queries';
+import {
+  getButton,
+  getHeading,
+  getListedCitations,
+  getTextContent,
+  getTexts,
+} from '../support/queries';
 import { getRequestedOffsets } from '../support/reader';
 import { renderApp } from '../support/renderApp';
 
@@ -54,6 +60,12 @@ describe('filter', () => {
     await enterFilter('comelec');
 
     expect(getButton(/^Elections/)).toHaveTextContent(/Also “COMELEC”/);
+  });
+
+  it('lists alias matches after label matches', async () => {
+    await enterFilter('n');
+
+    expect(getTexts(/^(Nets|Related|Citizenship)$/)).toEqual(['Nets', 'Related', 'Citizenship']);
   });
 
   it('shows an empty state that restores the list', async () => {

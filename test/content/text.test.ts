@@ -1,6 +1,6 @@
+import expectedChecksums from './section-checksums.json';
 import { computeSha256 } from '../../scripts/content/obtainSource';
 import { readBuiltConstitution } from '../../scripts/content/readBuiltConstitution';
-import expectedChecksums from './section-checksums.json';
 
 const constitution = readBuiltConstitution();
 const { articles, parts, sections, sectionsById, partsById } = constitution;

@@ -4,12 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { NoteList } from '@/components/pinned/NoteList';
 import { PinList } from '@/components/pinned/PinList';
 import { RecentReadList } from '@/components/pinned/RecentReadList';
-import { Notice } from '@/components/ui/Notice';
+import { TabHeader } from '@/components/tabs/TabHeader';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeading } from '@/components/ui/ScreenHeading';
 import { type Segment, SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useUnreadableDataMessage } from '@/hooks/useUnreadableData';
-import { spacing } from '@/services/theme/metrics';
 
 type ListName = 'pinned' | 'notes' | 'recent';
 
@@ -21,12 +18,10 @@ const SEGMENTS: Segment<ListName>[] = [
 
 export default function PinnedRoute(): ReactNode {
   const [listName, setListName] = useState<ListName>('pinned');
-  const unreadableDataMessage = useUnreadableDataMessage();
 
   return (
     <Screen>
-      <View style={styles.header}>
-        <ScreenHeading title="Pinned" />
+      <TabHeader title="Pinned">
         <SegmentedControl
           label="Lists"
           segmentRole="tab"
@@ -34,15 +29,7 @@ export default function PinnedRoute(): ReactNode {
           value={listName}
           onChange={setListName}
         />
-      </View>
-      {unreadableDataMessage !== null && (
-        <View style={styles.header}>
-          <Notice
-            isWarning
-            message={`${unreadableDataMessage}. Nothing was deleted. Restart Batayan to try again.`}
-          />
-        </View>
-      )}
+      </TabHeader>
       <View testID="pinned-list" style={styles.list}>
         {listName === 'pinned' && <PinList />}
         {listName === 'notes' && <NoteList />}
@@ -53,6 +40,5 @@ export default function PinnedRoute(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
   list: { flex: 1 },
 });

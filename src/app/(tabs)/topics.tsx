@@ -1,30 +1,27 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { TabHeader } from '@/components/tabs/TabHeader';
 import { TopicList } from '@/components/topics/TopicList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeading } from '@/components/ui/ScreenHeading';
 import { SearchField } from '@/components/ui/SearchField';
 import { useAnnouncement } from '@/hooks/useScreenReader';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { formatCount } from '@/services/format/formatCount';
 import { filterTopics } from '@/services/search/filterTopics';
 import { prepareSearchIndex } from '@/services/search/prepareSearchIndex';
-import { spacing } from '@/services/theme/metrics';
 
 export default function TopicsRoute(): ReactNode {
   const [inputText, setInputText] = useState('');
   const filterText = useDeferredValue(inputText);
   const searchIndex = useSearchIndex();
   const matches = filterTopics(searchIndex, filterText);
-  useAnnouncement(filterText === '' ? null : formatCount(matches.length, 'topic'));
+  useAnnouncement(filterText === '' ? null : formatCount(matches.length, 'topic'), filterText);
 
   return (
     <Screen>
-      <View style={styles.header}>
-        <ScreenHeading title="Topics" />
+      <TabHeader title="Topics">
         <SearchField
           icon={ListFilter}
           label="Filter topics"
@@ -33,7 +30,7 @@ export default function TopicsRoute(): ReactNode {
           onChangeText={setInputText}
           onFocus={() => prepareSearchIndex(searchIndex)}
         />
-      </View>
+      </TabHeader>
       {matches.length > 0 ? (
         <TopicList matches={matches} filterText={filterText} />
       ) : (
@@ -47,7 +44,3 @@ export default function TopicsRoute(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
-});

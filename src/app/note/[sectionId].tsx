@@ -17,8 +17,9 @@ function NoteScreen({ sectionId }: { sectionId: string }): ReactNode {
   const { sectionsById } = useConstitution();
   const data = useNoteEditorData(sectionId);
   if (!data) return null;
-  if (!sectionsById.has(sectionId) && !data.note && !data.draft)
+  if (!sectionsById.has(sectionId) && !data.note && !data.draft) {
     return <NotFoundScreen subject="Section" />;
+  }
 
   return (
     <ConfirmationProvider>

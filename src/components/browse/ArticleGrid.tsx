@@ -1,23 +1,21 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useConstitution } from '@/hooks/useConstitution';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { formatCount } from '@/services/format/formatCount';
 import { getArticleHref } from '@/services/navigation/routes';
 import { spacing } from '@/services/theme/metrics';
 
-/** At a font scale of 1, the narrowest window in which half a row holds the longest title word. */
-const MIN_TWO_COLUMN_WIDTH = 300;
-
 export function ArticleGrid(): ReactNode {
   const constitution = useConstitution();
   const { pushRoute } = useAppNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const tileStyle = width / fontScale >= MIN_TWO_COLUMN_WIDTH ? styles.halfRow : styles.fullRow;
+  const { isNarrow } = useWindowSizeClass();
+  const tileStyle = isNarrow ? styles.fullRow : styles.halfRow;
 
   return (
     <View style={styles.grid}>

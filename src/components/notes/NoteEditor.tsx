@@ -93,12 +93,12 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1 },
   // With the keyboard open on a small screen, the field keeps most of the height.
-  context: { flexGrow: 0, maxHeight: '40%' },
+  context: { flexGrow: 0, maxHeight: '40%', marginBottom: spacing.sm },
   contextContent: { paddingHorizontal: spacing.lg, gap: spacing.sm },
   input: {
     ...getReaderFontStyle({ font: 'sans', textSize: 'm' }),
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.md,
     textAlignVertical: 'top',
   },

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { CitationRow } from '@/components/browse/CitationRow';
-import { Card, getCardEdges } from '@/components/ui/Card';
-import { List } from '@/components/ui/List';
 import { useConstitution } from '@/hooks/useConstitution';
 import { useTheme } from '@/hooks/useTheme';
 import { useUserData } from '@/hooks/useUserData';
@@ -13,7 +11,13 @@ import { formatExcerpt } from '@/services/format/formatExcerpt';
 import { getNoteHref } from '@/services/navigation/routes';
 import type { Note } from '@/types/userData';
 
-import { EmptyList } from './EmptyList';
+import { UserDataList } from './UserDataList';
+
+const EMPTY_STATE = {
+  icon: NotebookPen,
+  title: 'Notes you write appear here',
+  message: 'Open a section and tap the note button.',
+};
 
 function compareByLatestEdit(first: Note, second: Note): number {
   return Date.parse(second.updatedAt) - Date.parse(first.updatedAt);
@@ -23,34 +27,22 @@ export function NoteList(): ReactNode {
   const { colors } = useTheme();
   const constitution = useConstitution();
   const hasLoadedNotes = useUserData((state) => state.hasLoadedNotes);
-  const notesBySectionId = useUserData((state) => state.notes);
-  const notes = [...notesBySectionId.values()].sort(compareByLatestEdit);
-
-  if (!hasLoadedNotes)
+  const notes = useUserData((state) => state.notes);
+  if (!hasLoadedNotes) {
     return <ActivityIndicator aria-label="Loading notes" color={colors.primary} />;
-  if (notes.length === 0) {
-    return (
-      <EmptyList
-        icon={NotebookPen}
-        title="Notes you write appear here"
-        message="Open a section and tap the note button."
-      />
-    );
   }
 
   return (
-    <List
-      data={notes}
-      keyExtractor={(note) => note.sectionId}
-      renderItem={({ item: note, index }) => (
-        <Card {...getCardEdges(index, notes.length)}>
-          <CitationRow
-            {...describeNoteSection(constitution, note.sectionId)}
-            excerpt={formatExcerpt(note.body)}
-            timestamp={note.updatedAt}
-            href={getNoteHref(constitution, note.sectionId)}
-          />
-        </Card>
+    <UserDataList
+      items={[...notes.values()].sort(compareByLatestEdit)}
+      emptyState={EMPTY_STATE}
+      renderRow={({ sectionId, body, updatedAt }) => (
+        <CitationRow
+          {...describeNoteSection(constitution, sectionId)}
+          excerpt={formatExcerpt(body)}
+          timestamp={updatedAt}
+          href={getNoteHref(constitution, sectionId)}
+        />
       )}
     />
   );

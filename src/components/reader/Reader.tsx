@@ -76,7 +76,7 @@ export function Reader({ section, params }: ReaderProps): ReactNode {
             />
           </Fade>
           <ReaderPage
-            key={section.id}
+            key={JSON.stringify(params)}
             section={section}
             params={params}
             controlHeights={{ headerHeight, footerHeight }}

@@ -53,7 +53,7 @@ export function ReaderFooter({
       ]}
     >
       {jumpOrigin && (
-        <View style={{ backgroundColor: colors.surfaceMuted }}>
+        <View style={[styles.backBar, { backgroundColor: colors.surfaceMuted }]}>
           <TextButton
             icon={Undo2}
             variant="label"
@@ -90,5 +90,6 @@ export function ReaderFooter({
 
 const styles = StyleSheet.create({
   footer: { borderTopWidth: 1 },
+  backBar: { paddingHorizontal: spacing.lg },
   controls: { ...columnStyle, flexDirection: 'row', paddingHorizontal: spacing.sm },
 });

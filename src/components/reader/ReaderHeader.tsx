@@ -19,6 +19,8 @@ import type { Section } from '@/types/content';
 
 import { PROGRESS_MARKER_HEIGHT, ProgressMarker } from './ProgressMarker';
 
+/** The largest scale at which the longest citation fits two lines on a 320 pt screen. */
+const MAX_CITATION_SCALE = 1.5;
 const BAR_HEIGHT = MIN_TOUCH_TARGET + spacing.xs;
 export const DEFAULT_HEADER_HEIGHT = BAR_HEIGHT + PROGRESS_MARKER_HEIGHT;
 
@@ -48,7 +50,12 @@ export function ReaderHeader({
     >
       <View style={styles.bar}>
         <BackButton />
-        <AppText role="heading" variant="rowTitle" style={styles.citation}>
+        <AppText
+          role="heading"
+          variant="rowTitle"
+          maxFontSizeMultiplier={MAX_CITATION_SCALE}
+          style={styles.citation}
+        >
           {formatShortCitation(section)}
         </AppText>
         <IconButton

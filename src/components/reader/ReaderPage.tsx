@@ -31,7 +31,7 @@ interface ReaderPageProps {
   onTurnPage: (position: number) => void;
 }
 
-/** One section's scrolling page. The parent keys it by section, which resets the scroll state. */
+/** One section's scrolling page. The parent keys it by `params`, which resets the scroll state. */
 export function ReaderPage(props: ReaderPageProps): ReactNode {
   const { section, params, controlHeights, scrollFraction, selectedParagraphIndex } = props;
   const { onPress, onUserScrollDown, onSelectParagraph, onTurnPage } = props;

@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   enumerator: { paddingRight: spacing.xs, flexShrink: 0 },
-  body: { flex: 1 },
+  body: { flex: 1, minWidth: 0 },
 });

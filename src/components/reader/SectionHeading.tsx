@@ -12,8 +12,9 @@ function describeSection(
 ): { overline: string; title: string } {
   const article = section.articleId === null ? undefined : articlesById.get(section.articleId);
   if (!article) return { overline: '1987 Constitution', title: 'Preamble' };
-  if (section.number === null)
+  if (section.number === null) {
     return { overline: `Article ${article.numeral}`, title: article.title };
+  }
   const part = section.partId === null ? undefined : partsById.get(section.partId);
   const division = part?.letter ? part : article;
   return {

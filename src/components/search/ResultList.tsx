@@ -1,16 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
 import { useConstitution } from '@/hooks/useConstitution';
 import { useAnnouncement } from '@/hooks/useScreenReader';
-import type { PanelResults } from '@/hooks/useSearch';
-import { formatCount } from '@/services/format/formatCount';
+import { formatCount, formatCounts } from '@/services/format/formatCount';
 import { spacing } from '@/services/theme/metrics';
-import type { SearchScope } from '@/types/search';
+import type { PanelResults } from '@/types/search';
 
 import { createResultItems, type ResultItem } from './createResultItems';
 import { type ResultActions, ResultRow } from './ResultRow';
@@ -19,7 +18,6 @@ const NO_MATCH_ADVICE = 'Check the spelling, or try fewer words.';
 
 interface ResultListProps extends ResultActions {
   results: PanelResults;
-  scope: SearchScope;
 }
 
 function summarizeResults({
@@ -38,29 +36,33 @@ function summarizeResults({
   return phrases.filter(Boolean).join(', ') || 'No matches';
 }
 
-function NoResults({ results, scope, onSwitchToAll }: ResultListProps): ReactNode {
-  if (scope === 'all')
+function NoResults({ results, onSwitchToAll }: ResultListProps): ReactNode {
+  const { scope, hiddenMatchCount, hiddenNoteCount } = results;
+  if (scope === 'all') {
     return <EmptyState icon={SearchX} title="No matches" message={NO_MATCH_ADVICE} />;
-  const hiddenMatches = formatCount(results.hiddenMatchCount, 'section matches', 'sections match');
+  }
+  const hiddenMatches = formatCounts([hiddenMatchCount, 'section'], [hiddenNoteCount, 'note']);
   return (
     <EmptyState
       icon={SearchX}
       title="No matches in this scope"
-      message={results.hiddenMatchCount > 0 ? `${hiddenMatches} in All.` : NO_MATCH_ADVICE}
+      message={hiddenMatches ? `Found ${hiddenMatches} outside it.` : NO_MATCH_ADVICE}
       action={{ label: 'Switch to All', onPress: onSwitchToAll }}
     />
   );
 }
 
 export function ResultList(props: ResultListProps): ReactNode {
-  const { results, scope, onOpen, onSwitchToAll } = props;
+  const { results, onOpen, onSwitchToAll } = props;
+  const searchKey = `${results.scope}:${results.queryText}`;
+  const [expandedSearchKey, setExpandedSearchKey] = useState<string | null>(null);
   const listRef = useRef<FlashListRef<ResultItem>>(null);
-  const items = createResultItems(useConstitution(), results);
-  useAnnouncement(summarizeResults(results));
+  const items = createResultItems(useConstitution(), results, expandedSearchKey === searchKey);
+  useAnnouncement(summarizeResults(results), searchKey);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [results.queryText, scope]);
+  }, [searchKey]);
 
   if (items.length === 0) return <NoResults {...props} />;
   return (
@@ -71,7 +73,12 @@ export function ResultList(props: ResultListProps): ReactNode {
       getItemType={(item) => item.kind}
       contentContainerStyle={styles.content}
       renderItem={({ item }) => (
-        <ResultRow item={item} onOpen={onOpen} onSwitchToAll={onSwitchToAll} />
+        <ResultRow
+          item={item}
+          onOpen={onOpen}
+          onSwitchToAll={onSwitchToAll}
+          onExpandNotes={() => setExpandedSearchKey(searchKey)}
+        />
       )}
     />
   );

@@ -20,11 +20,17 @@ export interface ResultActions {
   onSwitchToAll: () => void;
 }
 
+interface ResultRowProps extends ResultActions {
+  item: ResultItem;
+  onExpandNotes: () => void;
+}
+
 export function ResultRow({
   item,
   onOpen,
   onSwitchToAll,
-}: ResultActions & { item: ResultItem }): ReactNode {
+  onExpandNotes,
+}: ResultRowProps): ReactNode {
   const index = useSearchIndex();
   switch (item.kind) {
     case 'heading':
@@ -54,10 +60,13 @@ export function ResultRow({
           onPress={() => onOpen(item.href)}
         />
       );
+    case 'moreNotes':
     case 'hiddenMatches':
       return (
-        <Row hasChevron onPress={onSwitchToAll}>
-          <AppText variant="rowTitle" color="primary">{`${item.count} more in All`}</AppText>
+        <Row hasChevron onPress={item.kind === 'moreNotes' ? onExpandNotes : onSwitchToAll}>
+          <AppText variant="rowTitle" color="primary">
+            {item.label}
+          </AppText>
         </Row>
       );
   }

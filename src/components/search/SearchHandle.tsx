@@ -1,20 +1,18 @@
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
 import { AppText } from '@/components/ui/AppText';
 import { DragHandle } from '@/components/ui/DragHandle';
 import { FieldFrame } from '@/components/ui/SearchField';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { radius, spacing } from '@/services/theme/metrics';
-
-/** At a font scale of 1, the narrowest window that holds the full prompt on one line. */
-const MIN_FULL_PROMPT_WIDTH = 310;
 
 export function SearchHandle({ onOpen }: { onOpen: () => void }): ReactNode {
   const { colors } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
+  const { isNarrow, isShort } = useWindowSizeClass();
   const pullUpGesture = usePanGesture({
     testID: 'search-pull',
     disableReanimated: true,
@@ -29,9 +27,7 @@ export function SearchHandle({ onOpen }: { onOpen: () => void }): ReactNode {
         <View aria-hidden>
           <FieldFrame icon={Search}>
             <AppText color="textMuted" style={styles.prompt}>
-              {width / fontScale >= MIN_FULL_PROMPT_WIDTH
-                ? 'Search a word, topic or citation'
-                : 'Search'}
+              {isNarrow || isShort ? 'Search' : 'Search a word, topic or citation'}
             </AppText>
           </FieldFrame>
         </View>

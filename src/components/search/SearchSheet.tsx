@@ -12,6 +12,7 @@ import { useConstitution } from '@/hooks/useConstitution';
 import { useSaveErrorToast } from '@/hooks/useSaveErrorToast';
 import { useSearch } from '@/hooks/useSearch';
 import { useUserDataActions } from '@/hooks/useUserData';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { lookUpCitation } from '@/services/citation/lookUpCitation';
 import { getCitationHref } from '@/services/navigation/routes';
 import { isSearchableQuery } from '@/services/search/queryLimits';
@@ -43,6 +44,7 @@ export function SearchSheet({ isOpen, onClose }: SearchSheetProps): ReactNode {
 
 function SearchPanel({ onClose }: Pick<SearchSheetProps, 'onClose'>): ReactNode {
   const constitution = useConstitution();
+  const { isNarrow } = useWindowSizeClass();
   const { pushRoute } = useAppNavigation();
   const { recordRecentSearch } = useUserDataActions();
   const showSaveError = useSaveErrorToast();
@@ -80,7 +82,7 @@ function SearchPanel({ onClose }: Pick<SearchSheetProps, 'onClose'>): ReactNode 
               autoFocus
               icon={Search}
               label="Search"
-              placeholder="Word, topic or citation"
+              placeholder={isNarrow ? 'Search' : 'Word, topic or citation'}
               value={inputText}
               onChangeText={changeInput}
               onSubmitEditing={submitQuery}
@@ -93,7 +95,6 @@ function SearchPanel({ onClose }: Pick<SearchSheetProps, 'onClose'>): ReactNode 
       {results ? (
         <ResultList
           results={results}
-          scope={scope}
           onOpen={openResult}
           onSwitchToAll={() => runQuery(inputText, 'all')}
         />

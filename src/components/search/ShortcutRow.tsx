@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
@@ -22,7 +21,7 @@ export function ShortcutRow({ item, onPress }: ShortcutRowProps): ReactNode {
   return (
     <Row
       leading={<Icon icon={item.kind === 'citation' ? CornerDownRight : Tag} color="primary" />}
-      trailing={<Icon icon={ChevronRight} color="primary" size={18} />}
+      hasChevron
       onPress={onPress}
       style={[styles.row, { backgroundColor: colors.primaryMuted }]}
     >

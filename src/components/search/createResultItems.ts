@@ -1,6 +1,5 @@
 import type { Href } from 'expo-router';
 
-import type { PanelResults } from '@/hooks/useSearch';
 import {
   formatShortCitation,
   formatShortPinpointCitation,
@@ -10,7 +9,10 @@ import { formatCount } from '@/services/format/formatCount';
 import { getCitationHref, getNoteHref, getReaderHref } from '@/services/navigation/routes';
 import type { CitationTarget } from '@/types/citation';
 import type { Constitution, Section } from '@/types/content';
-import type { BestMatch, Snippet } from '@/types/search';
+import type { BestMatch, NoteMatch, PanelResults, Snippet } from '@/types/search';
+
+/** Keeps the text matches within reach when many notes match. */
+const COLLAPSED_NOTE_COUNT = 3;
 
 export interface ShortcutItem {
   kind: 'citation' | 'bestMatch';
@@ -25,7 +27,7 @@ export type ResultItem =
   | { kind: 'message'; message: string }
   | { kind: 'note'; citation: string; caption: string; snippet: Snippet; href: Href }
   | { kind: 'text'; section: Section; queryText: string; href: Href }
-  | { kind: 'hiddenMatches'; count: number };
+  | { kind: 'moreNotes' | 'hiddenMatches'; label: string };
 
 function describeTarget(
   constitution: Constitution,
@@ -54,13 +56,37 @@ function createBestMatchItem({ section, topic }: BestMatch, query: string): Shor
   };
 }
 
+function createNoteItems(
+  constitution: Constitution,
+  matches: NoteMatch[],
+  isExpanded: boolean,
+): ResultItem[] {
+  const visibleMatches = isExpanded ? matches : matches.slice(0, COLLAPSED_NOTE_COUNT);
+  const items = visibleMatches.map(({ sectionId, snippet }): ResultItem => ({
+    kind: 'note',
+    ...describeNoteSection(constitution, sectionId),
+    snippet,
+    href: getNoteHref(constitution, sectionId),
+  }));
+  const remainingCount = matches.length - visibleMatches.length;
+  if (remainingCount === 0) return items;
+  return [
+    ...items,
+    { kind: 'moreNotes', label: `Show ${formatCount(remainingCount, 'more note')}` },
+  ];
+}
+
 function createGroup(title: string, items: ResultItem[]): ResultItem[] {
   return items.length > 0 ? [{ kind: 'heading', title }, ...items] : [];
 }
 
 /** Flattens the result groups into the rows of one list, in display order. */
-export function createResultItems(constitution: Constitution, results: PanelResults): ResultItem[] {
-  const { queryText, citation, bestMatches, noteMatches, textMatches, hiddenMatchCount } = results;
+export function createResultItems(
+  constitution: Constitution,
+  results: PanelResults,
+  isNoteGroupExpanded: boolean,
+): ResultItem[] {
+  const { queryText, citation, bestMatches, noteMatches, textMatches } = results;
   const citationItems = citation.targets.map((target): ResultItem => ({
     kind: 'citation',
     ...describeTarget(constitution, target),
@@ -69,12 +95,7 @@ export function createResultItems(constitution: Constitution, results: PanelResu
   if (citation.message !== null) citationItems.push({ kind: 'message', message: citation.message });
 
   const bestMatchItems = bestMatches.map((match) => createBestMatchItem(match, queryText));
-  const noteItems = noteMatches.map(({ sectionId, snippet }): ResultItem => ({
-    kind: 'note',
-    ...describeNoteSection(constitution, sectionId),
-    snippet,
-    href: getNoteHref(constitution, sectionId),
-  }));
+  const noteItems = createNoteItems(constitution, noteMatches, isNoteGroupExpanded);
   const textItems = textMatches.map(({ section }): ResultItem => ({
     kind: 'text',
     section,
@@ -88,7 +109,7 @@ export function createResultItems(constitution: Constitution, results: PanelResu
     ...createGroup('Your notes', noteItems),
     ...createGroup(`In the text · ${formatCount(textMatches.length, 'section')}`, textItems),
   ];
-  if (items.length > 0 && hiddenMatchCount > 0)
-    items.push({ kind: 'hiddenMatches', count: hiddenMatchCount });
-  return items;
+  const hiddenCount = results.hiddenMatchCount + results.hiddenNoteCount;
+  if (items.length === 0 || hiddenCount === 0) return items;
+  return [...items, { kind: 'hiddenMatches', label: `${hiddenCount} more in All` }];
 }

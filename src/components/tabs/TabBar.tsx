@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SearchHandle } from '@/components/search/SearchHandle';
 import { useTheme } from '@/hooks/useTheme';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { columnStyle, radius } from '@/services/theme/metrics';
 
 import { TabButton } from './TabButton';
@@ -33,6 +34,7 @@ export function TabBar({
   onHeightChange,
 }: TabBarProps): ReactNode {
   const { colors } = useTheme();
+  const { isShort } = useWindowSizeClass();
   const hasSearchHandle = state.routes[state.index]?.name !== 'settings';
   const barStyle = {
     backgroundColor: colors.surface,
@@ -53,8 +55,12 @@ export function TabBar({
       onLayout={(event) => onHeightChange(event.nativeEvent.layout.height)}
       style={[barStyle, hasSearchHandle && styles.sheetShape]}
     >
-      <View style={columnStyle}>
-        {hasSearchHandle && <SearchHandle onOpen={onOpenSearch} />}
+      <View style={[columnStyle, isShort && styles.singleRow]}>
+        {hasSearchHandle && (
+          <View style={styles.handle}>
+            <SearchHandle onOpen={onOpenSearch} />
+          </View>
+        )}
         <View role="tablist" collapsable={false} style={styles.tabs}>
           {state.routes.map(({ key, name }, index) => {
             const tab = TABS_BY_ROUTE_NAME.get(name);
@@ -82,5 +88,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
   },
-  tabs: { flexDirection: 'row' },
+  singleRow: { flexDirection: 'row', alignItems: 'flex-end' },
+  handle: { flexGrow: 2 },
+  tabs: { flexGrow: 1, flexDirection: 'row' },
 });

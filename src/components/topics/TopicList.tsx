@@ -19,7 +19,14 @@ interface TopicListProps {
   filterText: string;
 }
 
+function getGroupTitle(match: TopicMatch | undefined): string | undefined {
+  return match?.matchedAlias ? 'Related' : match?.topic.letter;
+}
+
+/** Lists label matches by letter, and then the topics that matched only by an alias. */
 export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
+  const labelMatches = matches.filter((match) => match.matchedAlias === null);
+  const rows = [...labelMatches, ...matches.filter((match) => match.matchedAlias !== null)];
   const listRef = useRef<FlashListRef<TopicMatch>>(null);
   const [currentLetter, setCurrentLetter] = useState('A');
   useScrollToTop(listRef);
@@ -30,7 +37,7 @@ export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
 
   function scrollToLetter(letter: string): void {
     setCurrentLetter(letter);
-    const index = matches.findIndex(({ topic }) => topic.letter === letter);
+    const index = rows.findIndex(({ topic }) => topic.letter === letter);
     void listRef.current?.scrollToIndex({ index, animated: false });
   }
 
@@ -39,36 +46,38 @@ export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
       <List
         ref={listRef}
         testID="topic-list"
-        data={matches}
+        data={rows}
         keyExtractor={({ topic }) => topic.id}
         contentContainerStyle={styles.content}
         showsVerticalScrollIndicator={false}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
-          if (firstItem?.item) setCurrentLetter(firstItem.item.topic.letter);
+          if (firstItem?.item?.matchedAlias === null) setCurrentLetter(firstItem.item.topic.letter);
         }}
         renderItem={({ item: match, index }) => {
-          const { letter } = match.topic;
-          const isFirst = matches[index - 1]?.topic.letter !== letter;
+          const title = getGroupTitle(match);
+          const isFirst = getGroupTitle(rows[index - 1]) !== title;
           return (
             <>
               {isFirst && (
-                <AppText role="heading" variant="heading" color="accent" style={styles.letter}>
-                  {letter}
+                <AppText role="heading" variant="heading" color="accent" style={styles.title}>
+                  {title}
                 </AppText>
               )}
-              <Card isFirst={isFirst} isLast={matches[index + 1]?.topic.letter !== letter}>
+              <Card isFirst={isFirst} isLast={getGroupTitle(rows[index + 1]) !== title}>
                 <TopicRow {...match} />
               </Card>
             </>
           );
         }}
       />
-      <LetterRail
-        availableLetters={[...new Set(matches.map(({ topic }) => topic.letter))]}
-        currentLetter={currentLetter}
-        onSelect={scrollToLetter}
-      />
+      {labelMatches.length > 0 && (
+        <LetterRail
+          availableLetters={[...new Set(labelMatches.map(({ topic }) => topic.letter))]}
+          currentLetter={currentLetter}
+          onSelect={scrollToLetter}
+        />
+      )}
     </View>
   );
 }
@@ -80,5 +89,5 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xxl,
   },
-  letter: { paddingTop: spacing.md, paddingBottom: spacing.xs },
+  title: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -12,16 +12,18 @@ import { Icon } from './Icon';
 const BADGE_SIZE = 64;
 
 export interface EmptyStateProps {
+  header?: ReactNode;
   icon: LucideIcon;
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ header, icon, title, message, action }: EmptyStateProps): ReactNode {
   const { colors } = useTheme();
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {header}
       <View style={styles.topSpacer} />
       <View style={[styles.badge, { backgroundColor: colors.primaryMuted }]}>
         <Icon icon={icon} color="primary" size={28} />

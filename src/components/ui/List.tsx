@@ -1,16 +1,26 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 
+import { useAfterTransition } from '@/hooks/useAfterTransition';
 import { scrollContentStyle } from '@/services/theme/metrics';
 
 // By default FlashList holds the visible rows in position, which hides a row added at the top.
 const VISIBLE_POSITION_OPTIONS = { disabled: true };
+// Each batch costs a synchronous layout pass, and the default is two rows.
+const RENDER_OPTIONS = { initialDrawBatchSize: 8 };
+const DRAW_DISTANCE = 250;
 
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
+  // Off-screen rows would delay the first paint, so they wait for the screen's transition.
+  const [drawDistance, setDrawDistance] = useState(0);
+  useAfterTransition(() => setDrawDistance(DRAW_DISTANCE));
+
   return (
     <FlashList
+      drawDistance={drawDistance}
+      overrideProps={RENDER_OPTIONS}
       contentContainerStyle={scrollContentStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

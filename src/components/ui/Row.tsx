@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
 import { MIN_TOUCH_TARGET, spacing } from '@/services/theme/metrics';
 
 import { Icon } from './Icon';
@@ -11,6 +12,12 @@ export interface RowProps extends TouchableProps {
   leading?: ReactNode;
   trailing?: ReactNode;
   hasChevron?: boolean;
+}
+
+/** Omitted when scaled text needs the row's whole width. */
+function Chevron(): ReactNode {
+  const { isNarrow } = useWindowSizeClass();
+  return !isNarrow && <Icon icon={ChevronRight} color="textMuted" size={18} />;
 }
 
 /** A pressable list row. `children` are its lines of text. */
@@ -27,7 +34,7 @@ export function Row({
       {leading}
       <View style={styles.lines}>{children}</View>
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} color="textMuted" size={18} />}
+      {hasChevron && <Chevron />}
     </Touchable>
   );
 }

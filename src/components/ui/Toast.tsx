@@ -44,7 +44,7 @@ export function Toast({ bottomOffset }: ToastProps): ReactNode {
           role="status"
           style={[
             styles.toast,
-            { backgroundColor: colors.toast },
+            { backgroundColor: colors.toast, boxShadow: `0 2px 10px ${colors.scrim}` },
             !content?.action && styles.passive,
           ]}
         >

@@ -88,8 +88,9 @@ export function parseSectionList(stream: TokenStream): SectionItem[] | null {
     const hasSeparator = stream.skipTokens('comma', 'semicolon', 'and').length > 0;
     // Another clause starts in "III-1, IV-2", "Sec. 18, 2nd paragraph" and "9c 1, 9d 1".
     if (stream.peekToken()?.kind !== numberKind) return null;
-    if (stream.peekToken(1)?.kind === 'letter' && stream.peekToken(2)?.kind === 'arabic')
+    if (stream.peekToken(1)?.kind === 'letter' && stream.peekToken(2)?.kind === 'arabic') {
       return null;
+    }
     const isProse = isQuantityNext(stream) || stream.peekToken(1)?.kind === 'hyphen';
     return hasSeparator || !isProse ? parseSectionItem(stream) : null;
   });

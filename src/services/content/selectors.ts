@@ -19,13 +19,13 @@ export function getSectionTopics({ topics }: Constitution, sectionId: string): T
     );
 }
 
-/** Pairs each record with its section, and omits records whose `sectionId` is unknown. */
+/** Adds its section to each record, and omits records whose `sectionId` is unknown. */
 export function joinSections<Item extends { sectionId: string }>(
   { sectionsById }: Constitution,
   records: readonly Item[],
-): { record: Item; section: Section }[] {
+): (Item & { section: Section })[] {
   return records.flatMap((record) => {
     const section = sectionsById.get(record.sectionId);
-    return section ? { record, section } : [];
+    return section ? { ...record, section } : [];
   });
 }

@@ -1,4 +1,4 @@
-import { clampNumber } from '@/services/reader/clampNumber';
+import { clampNumber } from '@/services/clampNumber';
 
 export const ALPHABET = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 

@@ -1,7 +1,7 @@
+import { clampNumber } from '@/services/clampNumber';
 import type { Paragraph, TextRange } from '@/types/content';
 import type { ReaderParams, ScrollTarget } from '@/types/reader';
 
-import { clampNumber } from './clampNumber';
 import { TOP_TARGET } from './scrollGeometry';
 
 const PARAGRAPH_TOP_MARGIN = 16;

@@ -1,6 +1,5 @@
+import { clampNumber } from '@/services/clampNumber';
 import type { PageLayout, ScrollTarget } from '@/types/reader';
-
-import { clampNumber } from './clampNumber';
 
 export const TOP_TARGET: ScrollTarget = { kind: 'fraction', scrollFraction: 0 };
 

@@ -1,4 +1,4 @@
-import { clampNumber } from './clampNumber';
+import { clampNumber } from '@/services/clampNumber';
 
 const FINE_SPEED_LIMIT_PT_PER_S = 60;
 const FINE_POINTS_PER_POSITION = 6;

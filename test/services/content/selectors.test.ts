@@ -43,7 +43,5 @@ it('orders the topics of a section by whether it governs them, then by alias cou
 it('joins records to their sections and omits an unknown sectionId', () => {
   const items = joinSections(fixtureConstitution, [{ sectionId: 'XX-9' }, { sectionId: 'V-1' }]);
 
-  expect(items).toMatchObject([
-    { record: { sectionId: 'V-1' }, section: { caption: 'Who may vote' } },
-  ]);
+  expect(items).toMatchObject([{ sectionId: 'V-1', section: { caption: 'Who may vote' } }]);
 });

@@ -81,8 +81,9 @@ export function rankCandidates(
   if (words.length === 0 || phrases.length > 0) return [];
 
   const candidates = rankWords(index, words, textMatches);
-  if (textMatches.length > 0 || candidates.some(({ isConfident }) => isConfident))
+  if (textMatches.length > 0 || candidates.some(({ isConfident }) => isConfident)) {
     return candidates;
+  }
   const respelledWords = replaceSoundAlikes(index.getWordIndex(), words);
   const isRespelled = respelledWords.some((word) => !words.includes(word));
   return isRespelled ? rankWords(index, respelledWords, textMatches) : candidates;

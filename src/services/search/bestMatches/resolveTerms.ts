@@ -37,8 +37,9 @@ export function resolveTerms(index: WordIndex, words: string[]): Term[] {
       for (const { postings, similarity } of sequenceVariants) {
         // Each word of the sequence matches its share of the variant.
         const share = { ...postings, weight: postings.weight / termWords.length };
-        for (const word of termWords)
+        for (const word of termWords) {
           variantsByWord.get(word)?.push({ postings: share, similarity });
+        }
       }
     }
   }
