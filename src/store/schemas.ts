@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { clampNumber } from '@/services/clampNumber';
 import { SEARCH_SCOPES } from '@/types/search';
 import type {
   Note,
@@ -82,5 +83,5 @@ export const recentSearchSchema: v.GenericSchema<RecentSearch> = v.object({
 
 /** NaN becomes 0, because JSON would store it as null. */
 export function clampFraction(fraction: number): number {
-  return Number.isNaN(fraction) ? 0 : Math.min(1, Math.max(0, fraction));
+  return Number.isNaN(fraction) ? 0 : clampNumber(fraction, 0, 1);
 }

@@ -9,9 +9,12 @@ import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { Toast } from '@/components/ui/Toast';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConstitution } from '@/hooks/useConstitution';
 import { type NoteEditorNotice, useNoteEditor } from '@/hooks/useNoteEditor';
 import { useNoteEditorExit } from '@/hooks/useNoteEditorExit';
 import { useAnnouncement } from '@/hooks/useScreenReader';
+import { useWindowSizeClass } from '@/hooks/useWindowSizeClass';
+import { describeNoteSection } from '@/services/format/describeNoteSection';
 import { spacing, spreadRowStyle } from '@/services/theme/metrics';
 import { getReaderFontStyle } from '@/services/theme/typography';
 import { countCharacters, MAX_NOTE_LENGTH } from '@/store/noteLength';
@@ -33,6 +36,8 @@ interface NoteEditorProps {
 
 export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNode {
   const { goBack } = useAppNavigation();
+  const { isShort } = useWindowSizeClass();
+  const { citation } = describeNoteSection(useConstitution(), sectionId);
   const editor = useNoteEditor(sectionId, initialData);
   const { requestSave, requestDelete } = useNoteEditorExit(editor);
   const characterCount = countCharacters(editor.body);
@@ -46,7 +51,7 @@ export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNo
         <View style={styles.header}>
           <TextButton label="Cancel" onPress={goBack} />
           <AppText role="heading" variant="rowTitle">
-            Note
+            {isShort ? `Note · ${citation}` : 'Note'}
           </AppText>
           <Button
             label="Save"
@@ -61,7 +66,7 @@ export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNo
             contentContainerStyle={styles.contextContent}
           >
             {noticeMessage !== null && <Notice message={noticeMessage} />}
-            <NoteSectionCard sectionId={sectionId} />
+            {!isShort && <NoteSectionCard sectionId={sectionId} />}
           </ScrollView>
           <AppTextInput
             multiline

@@ -52,7 +52,7 @@ export function ReaderHeader({
         <BackButton />
         <AppText
           role="heading"
-          variant="rowTitle"
+          variant="control"
           maxFontSizeMultiplier={MAX_CITATION_SCALE}
           style={styles.citation}
         >

@@ -56,12 +56,10 @@ export function TabBar({
       style={[barStyle, hasSearchHandle && styles.sheetShape]}
     >
       <View style={[columnStyle, isShort && styles.singleRow]}>
-        {hasSearchHandle && (
-          <View style={styles.handle}>
-            <SearchHandle onOpen={onOpenSearch} />
-          </View>
-        )}
-        <View role="tablist" collapsable={false} style={styles.tabs}>
+        <View style={isShort && styles.halfRow}>
+          {hasSearchHandle && <SearchHandle onOpen={onOpenSearch} />}
+        </View>
+        <View role="tablist" collapsable={false} style={[styles.tabs, isShort && styles.halfRow]}>
           {state.routes.map(({ key, name }, index) => {
             const tab = TABS_BY_ROUTE_NAME.get(name);
             return (
@@ -89,6 +87,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
   },
   singleRow: { flexDirection: 'row', alignItems: 'flex-end' },
-  handle: { flexGrow: 2 },
-  tabs: { flexGrow: 1, flexDirection: 'row' },
+  halfRow: { flex: 1 },
+  tabs: { flexDirection: 'row' },
 });

@@ -35,7 +35,7 @@ export function LetterRail({
   }
 
   function getTouchedLetter(event: PanGestureEvent): string | undefined {
-    return getLetterAtFraction(availableLetters, event.y / railHeight);
+    return getLetterAtFraction(availableLetters, event.y / railHeight, visibleLetters.length);
   }
 
   function handleTouchStart(event: PanGestureEvent): void {

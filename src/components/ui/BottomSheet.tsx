@@ -47,7 +47,7 @@ function SheetPanel({ isFullHeight, children, ...layerProps }: SheetPanelProps):
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,
-            { backgroundColor: colors.surface, boxShadow: `0 -1px 0 ${colors.border}` },
+            { backgroundColor: colors.surface, boxShadow: `0 0 0 1px ${colors.border}` },
             slideStyle,
           ]}
         >

@@ -38,7 +38,13 @@ export function ConfirmDialog({
   return (
     <ModalLayer label={request.title} isOpen={isOpen} onClose={onClose} progress={progress}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
-        <Animated.View style={[styles.dialog, { backgroundColor: colors.surface }, fadeStyle]}>
+        <Animated.View
+          style={[
+            styles.dialog,
+            { backgroundColor: colors.surface, borderColor: colors.border },
+            fadeStyle,
+          ]}
+        >
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             <AppText role="heading" variant="subheading">
               {request.title}
@@ -63,7 +69,13 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
     pointerEvents: 'box-none',
   },
-  dialog: { width: '100%', maxWidth: 380, flexShrink: 1, borderRadius: radius.sheet },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    flexShrink: 1,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+  },
   content: { padding: spacing.xl, gap: spacing.sm },
   actions: {
     flexDirection: 'row',

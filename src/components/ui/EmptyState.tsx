@@ -41,7 +41,7 @@ export function EmptyState({ header, icon, title, message, action }: EmptyStateP
 
 const styles = StyleSheet.create({
   content: { ...scrollContentStyle, flexGrow: 1, alignItems: 'center', gap: spacing.sm },
-  topSpacer: { flexGrow: 1, maxHeight: 80 },
+  topSpacer: { flexGrow: 1, minHeight: spacing.sm, maxHeight: 80 },
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,

@@ -18,3 +18,11 @@ it.each([
 ])('at fraction %d selects %s from B, M and T', (fraction, expectedLetter) => {
   expect(getLetterAtFraction(['B', 'M', 'T'], fraction)).toBe(expectedLetter);
 });
+
+it('selects each letter of a shortened rail at its centre', () => {
+  const letters = [0.125, 0.375, 0.625, 0.875].map((fraction) =>
+    getLetterAtFraction(ALPHABET, fraction, 4),
+  );
+
+  expect(letters).toEqual(['A', 'I', 'R', 'Z']);
+});
