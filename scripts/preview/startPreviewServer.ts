@@ -2,7 +2,7 @@ import { createReadStream, statSync } from 'node:fs';
 import { createServer, type Server } from 'node:http';
 import path from 'node:path';
 
-export const PREVIEW_PORT = 8173;
+const PREVIEW_PORT = 8173;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
 const PREVIEW_DIRECTORY = 'dev/dist';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppProviders } from '@/components/root/AppProviders';
+import { StackScreenLayout } from '@/components/root/StackScreenLayout';
 import { useTheme } from '@/hooks/useTheme';
 
 export { CrashScreen as ErrorBoundary } from '@/components/errors/CrashScreen';
@@ -23,6 +24,7 @@ function RootStack(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack
+      screenLayout={({ children }) => <StackScreenLayout>{children}</StackScreenLayout>}
       screenOptions={{
         headerShown: false,
         animation: isMotionReduced ? 'none' : 'default',

@@ -2,7 +2,7 @@ import { type Href, router, useNavigation } from 'expo-router';
 import { useRef } from 'react';
 import { Keyboard } from 'react-native';
 
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import { DOUBLE_TAP_INTERVAL_MS } from '@/services/theme/metrics';
 
 interface AppNavigation {
   pushRoute: (href: Href) => void;

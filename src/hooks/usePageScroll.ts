@@ -1,5 +1,6 @@
 import { type ComponentRef, type RefObject, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView, ScrollViewProps } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import {
   getScrollFraction,
@@ -23,7 +24,7 @@ interface PageScrollOptions {
   controlHeights: ControlHeights;
   paragraphCount: number;
   initialTarget: ScrollTarget;
-  onProgress: (scrollFraction: number) => void;
+  onProgress: (scrollFraction: number, isAtTop: boolean) => void;
   onUserScrollDown: () => void;
 }
 
@@ -48,6 +49,7 @@ export function usePageScroll(options: PageScrollOptions): PageScroll {
   } = options;
   const targetRef = useRef(initialTarget);
   const offsetRef = useRef(0);
+  const previousLayoutRef = useRef<PageLayout>(null);
   const isLayoutChangingRef = useRef(false);
   const { startTimeout, cancelTimeout } = useTimeout(0);
   const downwardDistanceRef = useRef(0);
@@ -62,9 +64,15 @@ export function usePageScroll(options: PageScrollOptions): PageScroll {
     isLayoutChangingRef.current = false;
     const layout = { ...measurementsRef.current, ...controlHeights };
     if (!isLayoutComplete(layout)) return;
+    const previousLayout = previousLayoutRef.current;
+    // After a reflow, a restored fraction would point at different text.
+    if (previousLayout && !shallow(previousLayout.paragraphHeights, layout.paragraphHeights)) {
+      targetRef.current = getTargetAtOffset(previousLayout, offsetRef.current);
+    }
+    previousLayoutRef.current = layout;
     offsetRef.current = getTargetOffset(layout, targetRef.current);
     scrollViewRef.current?.scrollTo({ y: offsetRef.current, animated: false });
-    onProgress(getScrollFraction(layout, offsetRef.current));
+    onProgress(getScrollFraction(layout, offsetRef.current), offsetRef.current === 0);
   }
 
   function updateMeasurements(changes: Partial<Measurements>): void {
@@ -94,7 +102,7 @@ export function usePageScroll(options: PageScrollOptions): PageScroll {
       downwardDistanceRef.current = 0;
       onUserScrollDown();
     }
-    onProgress(getScrollFraction(layout, offset));
+    onProgress(getScrollFraction(layout, offset), offset === 0);
   }
 
   return {

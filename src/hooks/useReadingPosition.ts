@@ -12,18 +12,21 @@ const SCROLL_IDLE_MS = 250;
  * Returns a listener for the page's `scrollFraction`. While the screen is focused, the position is
  * saved when scrolling stops, when the app goes to the background, and on leaving.
  */
-export function useReadingPosition(sectionId: string): (scrollFraction: number) => void {
+export function useReadingPosition(
+  sectionId: string,
+): (scrollFraction: number, isAtTop: boolean) => void {
   const { saveReadingPosition } = useUserDataActions();
   const showSaveError = useSaveErrorToast();
   const isFocused = useIsFocused();
   const { startTimeout, cancelTimeout } = useTimeout(SCROLL_IDLE_MS);
   // Null until the page is measured, so leaving at once does not reset a stored position.
-  const scrollFractionRef = useRef<number>(null);
+  const progressRef = useRef<{ scrollFraction: number; isAtTop: boolean }>(null);
 
   function savePosition(): void {
     cancelTimeout();
-    if (scrollFractionRef.current === null) return;
-    saveReadingPosition(sectionId, scrollFractionRef.current).catch(showSaveError);
+    if (progressRef.current === null) return;
+    const { scrollFraction, isAtTop } = progressRef.current;
+    saveReadingPosition(sectionId, scrollFraction, isAtTop).catch(showSaveError);
   }
 
   const handleFocusChange = useEffectEvent(savePosition);
@@ -37,8 +40,8 @@ export function useReadingPosition(sectionId: string): (scrollFraction: number) 
     if (isFocused) savePosition();
   });
 
-  return (scrollFraction) => {
-    scrollFractionRef.current = scrollFraction;
+  return (scrollFraction, isAtTop) => {
+    progressRef.current = { scrollFraction, isAtTop };
     cancelTimeout();
     if (isFocused) startTimeout(savePosition);
   };

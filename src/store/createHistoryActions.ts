@@ -34,10 +34,11 @@ export function createHistoryActions(fields: HistoryFields): HistoryActions {
         ].slice(0, MAX_RECENT_READS),
       );
     },
-    saveReadingPosition: async (sectionId, scrollFraction) => {
+    saveReadingPosition: async (sectionId, scrollFraction, isAtTop) => {
       await fields.readingPosition.updateData(() => ({
         sectionId,
         scrollFraction: clampFraction(scrollFraction),
+        isAtTop,
         savedAt: new Date().toISOString(),
       }));
     },

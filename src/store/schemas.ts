@@ -72,6 +72,7 @@ export const recentReadSchema: v.GenericSchema<RecentRead> = v.object({
 export const readingPositionSchema: v.GenericSchema<ReadingPosition> = v.object({
   sectionId: idSchema,
   scrollFraction: v.pipe(v.number(), v.transform(clampFraction)),
+  isAtTop: v.optional(v.boolean()),
   savedAt: timestampSchema,
 });
 

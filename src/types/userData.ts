@@ -49,6 +49,8 @@ export interface RecentRead {
 export interface ReadingPosition {
   sectionId: string;
   scrollFraction: number;
+  /** Distinguishes a section that fit the screen from one read to its end; both have fraction 1. */
+  isAtTop?: boolean;
   savedAt: string;
 }
 

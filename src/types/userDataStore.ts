@@ -64,7 +64,11 @@ export interface UserDataActions {
   saveDraft: (sectionId: string, body: string) => Promise<void>;
   discardDraft: (sectionId: string) => Promise<void>;
   recordRecentRead: (sectionId: string) => Promise<void>;
-  saveReadingPosition: (sectionId: string, scrollFraction: number) => Promise<void>;
+  saveReadingPosition: (
+    sectionId: string,
+    scrollFraction: number,
+    isAtTop?: boolean,
+  ) => Promise<void>;
   recordRecentSearch: (query: string, scope: SearchScope) => Promise<void>;
   removeRecentSearch: (query: string, scope: SearchScope) => Promise<void>;
   countStoredData: () => Promise<StoredCounts>;

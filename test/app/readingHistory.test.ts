@@ -43,6 +43,26 @@ async function openRecentList(app: RenderedApp) {
 }
 
 describe('reading position', () => {
+  it('keeps the restored text in view when the paragraphs reflow', async () => {
+    await renderApp('/reader/VIII-2?scrollFraction=0.45');
+    await layOutPage();
+
+    await layOutPage(400);
+
+    expect(getRequestedPageOffset()).toBe(850);
+  });
+
+  it('reopens a section that fit the screen at its top, though it no longer fits', async () => {
+    const app = await renderApp('/reader/III-1');
+    await layOutPage();
+    await pressSystemBack(app);
+
+    await pressButton(/^Continue reading/);
+    await layOutPage(900);
+
+    expect(getRequestedPageOffset()).toBe(0);
+  });
+
   it('is saved on leaving the Reader', async () => {
     const app = await renderScrolledSection(300);
 

@@ -44,20 +44,20 @@ test('3. finds Suffrage in Topics', async ({ page }) => {
 
 test('4. drags the slider to Art. VIII, Sec. 1 and continues with Next', async ({
   page,
-  finger,
+  touchDriver,
 }) => {
   await openReader(page, 'III-1');
   const label = page.getByTestId('slider-label');
-  await finger.touchCenter(page.getByTestId('slider-thumb'));
-  await finger.moveBy(62, 0, { stepCount: 3 });
+  await touchDriver.touchCenter(page.getByTestId('slider-thumb'));
+  await touchDriver.moveBy(62, 0, { stepCount: 3 });
   await expect(label).toContainText('Art. VII,');
   await expect(async () => {
-    await finger.moveBy(6, 0, { stepCount: 1, stepMs: 150 });
+    await touchDriver.moveBy(6, 0, { stepCount: 1, stepMs: 150 });
     await expect(label.getByText('Art. VIII, Sec. 1', { exact: true })).toBeVisible({
       timeout: 300,
     });
   }).toPass({ intervals: [0] });
-  await finger.releaseTouch();
+  await touchDriver.releaseTouch();
   await expectReaderCitation(page, 'Art. VIII, Sec. 1');
   await getButton(page, 'Next section').tap();
   await expectReaderCitation(page, 'Art. VIII, Sec. 2');

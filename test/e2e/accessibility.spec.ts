@@ -7,6 +7,7 @@ import {
   seedStorage,
   tapPageMargin,
   typeQuery,
+  waitUntilTouchable,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -70,6 +71,7 @@ for (const { settings, states } of CASES) {
       await page.getByRole('heading').first().waitFor();
       await runAction?.(page);
       await expect(getVisibleText(page, expectedText).first()).toBeVisible();
+      await waitUntilTouchable(page);
 
       const { violations } = await new AxeBuilder({ page }).analyze();
       const findings = violations

@@ -10,19 +10,19 @@ test.describe('letter rail', () => {
     await expect(page.getByRole('heading', { name: 'S', exact: true })).toBeInViewport();
   });
 
-  test('follows a drag', async ({ page, finger }) => {
+  test('follows a drag', async ({ page, touchDriver }) => {
     const rail = page.getByRole('slider');
-    await finger.touchCenter(rail.getByText('C'));
-    await finger.moveBy(0, ((await rail.boundingBox()).height * 10) / 26);
+    await touchDriver.touchCenter(rail.getByText('C'));
+    await touchDriver.moveBy(0, ((await rail.boundingBox()).height * 10) / 26);
     await expect(page.getByRole('heading', { name: 'M', exact: true })).toBeInViewport();
   });
 });
 
 test.describe('unpinning by swipe', () => {
-  test.beforeEach(async ({ page, finger }) => {
+  test.beforeEach(async ({ page, touchDriver }) => {
     await seedStorage(page, createPinValues(['III-1', 'VIII-1', 'XI-1']));
     await page.goto('/pinned');
-    await finger.swipeFrom(getButton(page, /^Art\. VIII, Sec\. 1/), -140, 0);
+    await touchDriver.swipeFrom(getButton(page, /^Art\. VIII, Sec\. 1/), -140, 0);
   });
 
   test('removes the row without opening it', async ({ page }) => {

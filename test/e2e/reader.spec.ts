@@ -27,11 +27,11 @@ test.describe('paragraphs', () => {
     expect(await getBodyLeft(page, 3)).toBeCloseTo(await getBodyLeft(page, 2), 0);
   });
 
-  test('copies a pinpoint citation after a long press', async ({ page, finger }) => {
+  test('copies a pinpoint citation after a long press', async ({ page, touchDriver }) => {
     await openReader(page, 'VIII-5');
-    await finger.touchCenter(page.getByText('(a)', { exact: true }));
+    await touchDriver.touchCenter(page.getByText('(a)', { exact: true }));
     await expect(getButton(page, /^Copy citation/)).toBeVisible();
-    await finger.releaseTouch();
+    await touchDriver.releaseTouch();
     await getButton(page, /^Copy citation/).tap();
     await expect
       .poll(() => page.evaluate(() => navigator.clipboard.readText()))
@@ -69,9 +69,9 @@ test.describe('Focus mode', () => {
     expect(await getParagraph(page, 1).boundingBox()).toEqual(initialBox);
   });
 
-  test('hides the controls when a finger scrolls down', async ({ page, finger }) => {
+  test('hides the controls when a finger scrolls down', async ({ page, touchDriver }) => {
     await openReader(page, 'VIII-5');
-    await finger.swipeFrom(getReaderPage(page), 0, -200);
+    await touchDriver.swipeFrom(getReaderPage(page), 0, -200);
     await expect(getButton(page, 'More actions')).toBeHidden();
   });
 
@@ -82,10 +82,10 @@ test.describe('Focus mode', () => {
     await expect(getButton(page, 'Copy text')).toBeVisible();
   });
 
-  test('stays on through a swipe to the next section', async ({ page, finger }) => {
+  test('stays on through a swipe to the next section', async ({ page, touchDriver }) => {
     await openReader(page, 'VIII-5');
     await tapPageMargin(page);
-    await finger.swipeFrom(getReaderPage(page), -150, 0);
+    await touchDriver.swipeFrom(getReaderPage(page), -150, 0);
     await expect(page.getByRole('heading', { name: 'Section 6' })).toBeVisible();
     await expect(getButton(page, 'More actions')).toBeHidden();
   });
@@ -96,24 +96,24 @@ test.describe('slider', () => {
     [-150, 'Preamble'],
     [210, 'Art. XVIII, Sec. 27'],
   ] as const) {
-    test(`reaches ${citation} at ordinary speed`, async ({ page, finger }) => {
+    test(`reaches ${citation} at ordinary speed`, async ({ page, touchDriver }) => {
       await openReader(page, 'VIII-5');
-      await finger.swipeFrom(page.getByTestId('slider-thumb'), deltaX, 0);
+      await touchDriver.swipeFrom(page.getByTestId('slider-thumb'), deltaX, 0);
       await expectReaderCitation(page, citation);
     });
   }
 
-  test('ignores a tap and a vertical swipe', async ({ page, finger }) => {
+  test('ignores a tap and a vertical swipe', async ({ page, touchDriver }) => {
     await openReader(page, 'III-1');
     await page.getByRole('slider').tap();
-    await finger.swipeFrom(page.getByRole('slider'), 10, -120);
+    await touchDriver.swipeFrom(page.getByRole('slider'), 10, -120);
     await getButton(page, 'Next section').tap();
     await expectReaderCitation(page, 'Art. III, Sec. 2');
   });
 
-  test('offers a way back after a jump', async ({ page, finger }) => {
+  test('offers a way back after a jump', async ({ page, touchDriver }) => {
     await openReader(page, 'III-1');
-    await finger.swipeFrom(page.getByTestId('slider-thumb'), 285, 0);
+    await touchDriver.swipeFrom(page.getByTestId('slider-thumb'), 285, 0);
     await expectReaderCitation(page, 'Art. XVIII, Sec. 27');
     await getButton(page, 'Back to Art. III, Sec. 1').tap();
     await expectReaderCitation(page, 'Art. III, Sec. 1');

@@ -4,19 +4,20 @@ import {
   getParagraph,
   getReaderPage,
   typeQuery,
+  waitUntilTouchable,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(({ page }) => page.goto('/'));
 
-test('opens the panel with an upward drag', async ({ page, finger }) => {
-  await finger.swipeFrom(getButton(page, 'Search'), 0, -120);
+test('opens the panel with an upward drag', async ({ page, touchDriver }) => {
+  await touchDriver.swipeFrom(getButton(page, 'Search'), 0, -120);
   await expect(page.getByRole('textbox', { name: 'Search' })).toBeFocused();
 });
 
-test('closes the panel with a downward drag', async ({ page, finger }) => {
+test('closes the panel with a downward drag', async ({ page, touchDriver }) => {
   await getButton(page, 'Search').tap();
-  await finger.swipeFrom(page.getByRole('dialog').getByTestId('drag-handle'), 0, 200);
+  await touchDriver.swipeFrom(page.getByRole('dialog').getByTestId('drag-handle'), 0, 200);
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
@@ -42,6 +43,7 @@ test('returns from a result to the same list offset', async ({ page }) => {
     page.evaluate(() => document.elementFromPoint(195, 422).closest('button')?.textContent);
   await expect.poll(getCenterText).toContain('Congress');
   const expectedText = await getCenterText();
+  await waitUntilTouchable(page);
   await page.touchscreen.tap(195, 422);
   await getButton(page, 'Back').tap();
   await expect.poll(getCenterText).toBe(expectedText);

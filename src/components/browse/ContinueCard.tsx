@@ -23,7 +23,9 @@ export function ContinueCard(): ReactNode {
 
   const citation = formatShortCitation(section);
   const percentRead = Math.round(position.scrollFraction * 100);
-  const href = getReaderHref(section.id, { scrollFraction: String(position.scrollFraction) });
+  const href = getReaderHref(section.id, {
+    scrollFraction: String(position.isAtTop ? 0 : position.scrollFraction),
+  });
 
   return (
     <Touchable

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -36,10 +36,14 @@ interface NoteEditorProps {
 
 export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNode {
   const { goBack } = useAppNavigation();
-  const { isShort } = useWindowSizeClass();
+  const { isNarrow, isShort } = useWindowSizeClass();
   const { citation } = describeNoteSection(useConstitution(), sectionId);
   const editor = useNoteEditor(sectionId, initialData);
   const { requestSave, requestDelete } = useNoteEditorExit(editor);
+  // Only the first caret position is set; afterwards the field controls its own selection.
+  const [selection, setSelection] = useState<{ start: number } | undefined>({
+    start: editor.body.length,
+  });
   const characterCount = countCharacters(editor.body);
   const noticeMessage = editor.notice && NOTICE_MESSAGES[editor.notice];
   useAnnouncement(noticeMessage);
@@ -50,9 +54,11 @@ export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNo
       <KeyboardAvoidingArea>
         <View style={styles.header}>
           <TextButton label="Cancel" onPress={goBack} />
-          <AppText role="heading" variant="rowTitle">
-            {isShort ? `Note · ${citation}` : 'Note'}
-          </AppText>
+          {!isNarrow && (
+            <AppText role="heading" variant="rowTitle">
+              {isShort ? `Note · ${citation}` : 'Note'}
+            </AppText>
+          )}
           <Button
             label="Save"
             isDisabled={characterCount > MAX_NOTE_LENGTH}
@@ -74,6 +80,8 @@ export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNo
             aria-label="Note"
             placeholder="Write your note"
             value={editor.body}
+            selection={selection}
+            onFocus={() => setSelection(undefined)}
             onChangeText={editor.changeBody}
             style={styles.input}
           />
@@ -92,7 +100,6 @@ export function NoteEditor({ sectionId, initialData }: NoteEditorProps): ReactNo
 const styles = StyleSheet.create({
   header: {
     ...spreadRowStyle,
-    columnGap: 0,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },

@@ -50,9 +50,9 @@ export function ReaderPage(props: ReaderPageProps): ReactNode {
     paragraphCount: paragraphs.length,
     initialTarget: getInitialTarget(params, paragraphs, highlights),
     onUserScrollDown,
-    onProgress: (fraction) => {
+    onProgress: (fraction, isAtTop) => {
       scrollFraction.set(fraction);
-      trackReadingPosition(fraction);
+      trackReadingPosition(fraction, isAtTop);
     },
   });
 

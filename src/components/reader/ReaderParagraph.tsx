@@ -4,9 +4,10 @@ import { type LayoutChangeEvent, Pressable, StyleSheet, useWindowDimensions } fr
 import { AppText } from '@/components/ui/AppText';
 import { TextSegments } from '@/components/ui/TextSegments';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useConstitution } from '@/hooks/useConstitution';
 import { useTheme } from '@/hooks/useTheme';
 import { useUserData } from '@/hooks/useUserData';
-import { getReaderHref } from '@/services/navigation/routes';
+import { getCrossReferenceHref } from '@/services/navigation/routes';
 import { findParagraphLinks } from '@/services/reader/findParagraphLinks';
 import { segmentText } from '@/services/reader/segmentText';
 import { radius, spacing } from '@/services/theme/metrics';
@@ -17,8 +18,8 @@ import type { PageDirection } from './PageSwipe';
 
 const ENUMERATOR_CHARACTER_WIDTH_EM = 0.66;
 const VERTICAL_PADDING_EM = 0.4;
-/** Limits nesting indentation at large text sizes, so that long words still fit the line. */
-const MAX_INDENT_WINDOW_RATIO = 0.16;
+/** Limits nesting indentation at large text sizes. */
+const MAX_INDENT_WINDOW_RATIO = 0.15;
 
 interface ReaderParagraphProps {
   section: Section;
@@ -37,6 +38,7 @@ export function ReaderParagraph(props: ReaderParagraphProps): ReactNode {
   const { section, paragraph, highlights, enumeratorLength, isMarked, onTurnPage, ...handlers } =
     props;
   const { colors } = useTheme();
+  const constitution = useConstitution();
   const { pushRoute } = useAppNavigation();
   const { width, fontScale } = useWindowDimensions();
   const font = useUserData((state) => state.settings.font);
@@ -62,7 +64,8 @@ export function ReaderParagraph(props: ReaderParagraphProps): ReactNode {
   };
 
   function openSection(sectionId: string): void {
-    pushRoute(getReaderHref(sectionId));
+    const link = links.find(({ targetId }) => targetId === sectionId);
+    if (link) pushRoute(getCrossReferenceHref(constitution, link));
   }
 
   const actionsByLabel = new Map([

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { ScreenHeading } from '@/components/ui/ScreenHeading';
 import { useConstitution } from '@/hooks/useConstitution';
 import { spacing } from '@/services/theme/metrics';
 import type { Constitution, Section } from '@/types/content';
@@ -27,18 +27,16 @@ export function SectionHeading({ section }: { section: Section }): ReactNode {
   const { overline, title } = describeSection(useConstitution(), section);
   return (
     <View style={styles.heading}>
-      <AppText variant="overline" color="accent" style={styles.overline}>
-        {overline}
-      </AppText>
-      <AppText role="heading" variant="screenTitle">
-        {title}
-      </AppText>
-      <AppText color="textMuted">{section.caption}</AppText>
+      <ScreenHeading
+        overline={overline}
+        title={title}
+        subtitle={section.caption}
+        subtitleVariant="body"
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: spacing.xl, paddingBottom: 14 },
-  overline: { marginBottom: 6 },
+  heading: { paddingTop: spacing.md, paddingBottom: 2 },
 });

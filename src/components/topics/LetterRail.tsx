@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   rail: {
     flex: 1,
     width: MIN_TOUCH_TARGET,
-    paddingLeft: spacing.lg,
+    paddingLeft: spacing.md,
     alignItems: 'center',
     justifyContent: 'space-around',
   },

@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   content: {
     paddingBottom: scrollContentStyle.paddingBottom,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xxl,
+    paddingRight: spacing.xxl + spacing.xs,
   },
   title: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

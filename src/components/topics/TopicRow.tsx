@@ -33,5 +33,5 @@ export function TopicRow({ topic, matchedAlias }: TopicMatch): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 10, paddingRight: 12 },
+  row: { paddingVertical: 10 },
 });

@@ -5,6 +5,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTheme } from '@/hooks/useTheme';
 
+import { DoubleTapBlocker } from './DoubleTapBlocker';
+
 export interface ModalProps {
   label: string;
   isOpen: boolean;
@@ -35,7 +37,7 @@ export function ModalLayer({
       aria-modal={isOpen}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
-      style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
+      style={[StyleSheet.absoluteFill, styles.layer]}
     >
       <Animated.View
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, fadeStyle]}
@@ -49,6 +51,7 @@ export function ModalLayer({
         />
       </Animated.View>
       {children}
+      <DoubleTapBlocker key={isOpen ? 'opening' : 'closing'} />
     </View>
   );
 }
@@ -70,7 +73,6 @@ export function ModalBackground({ isCovered, children }: ModalBackgroundProps): 
 
 const styles = StyleSheet.create({
   layer: { overflow: 'hidden' },
-  closing: { pointerEvents: 'none' },
   scrim: { flex: 1 },
   background: { flex: 1 },
 });

@@ -9,9 +9,15 @@ interface ScreenHeadingProps {
   overline?: string;
   title: string;
   subtitle?: string;
+  subtitleVariant?: 'body' | 'secondary';
 }
 
-export function ScreenHeading({ overline, title, subtitle }: ScreenHeadingProps): ReactNode {
+export function ScreenHeading({
+  overline,
+  title,
+  subtitle,
+  subtitleVariant = 'secondary',
+}: ScreenHeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
       {overline !== undefined && (
@@ -23,7 +29,7 @@ export function ScreenHeading({ overline, title, subtitle }: ScreenHeadingProps)
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant="secondary" color="textMuted">
+        <AppText variant={subtitleVariant} color="textMuted">
           {subtitle}
         </AppText>
       )}
@@ -33,5 +39,5 @@ export function ScreenHeading({ overline, title, subtitle }: ScreenHeadingProps)
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: spacing.md },
-  overline: { marginBottom: 2 },
+  overline: { marginBottom: spacing.xs },
 });

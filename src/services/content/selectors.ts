@@ -8,9 +8,19 @@ export function getTopicSections({ sectionsById }: Constitution, topic: Topic): 
   return topic.sectionIds.flatMap((sectionId) => sectionsById.get(sectionId) ?? []);
 }
 
-/** Topics that the section governs come first; a topic with more aliases is a more common one. */
-export function getSectionTopics({ topics }: Constitution, sectionId: string): Topic[] {
-  const getRank = (topic: Topic): number => (topic.sectionIds[0] === sectionId ? 0 : 1);
+/**
+ * Topics that the caption names come first, then the others that the section governs. Within a
+ * rank, a topic with more aliases is taken to be more commonly sought.
+ */
+export function getSectionTopics(
+  { topics, sectionsById }: Constitution,
+  sectionId: string,
+): Topic[] {
+  const caption = sectionsById.get(sectionId)?.caption.toLowerCase() ?? '';
+  const getRank = (topic: Topic): number => {
+    if (topic.sectionIds[0] !== sectionId) return 2;
+    return caption.includes(topic.label.toLowerCase()) ? 0 : 1;
+  };
   return topics
     .filter((topic) => topic.sectionIds.includes(sectionId))
     .sort(

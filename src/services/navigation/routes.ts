@@ -1,7 +1,8 @@
 import type { Href } from 'expo-router';
 
+import { lookUpCitation } from '@/services/citation/lookUpCitation';
 import type { CitationTarget } from '@/types/citation';
-import type { Constitution, Topic } from '@/types/content';
+import type { Constitution, CrossReference, Topic } from '@/types/content';
 import type { ReaderParams } from '@/types/reader';
 
 export function getReaderHref(sectionId: string, params?: Omit<ReaderParams, 'sectionId'>): Href {
@@ -46,4 +47,13 @@ export function getCitationHref(constitution: Constitution, target: CitationTarg
   if (target.kind === 'part') return getPartHref(target.id);
   if (target.paragraphIndex === null) return getReaderHref(target.id);
   return getReaderHref(target.id, { paragraphIndex: String(target.paragraphIndex) });
+}
+
+/** Opens the target section at the paragraph that the phrase names, if it names one. */
+export function getCrossReferenceHref(
+  constitution: Constitution,
+  { phrase, targetId }: CrossReference,
+): Href {
+  const target = lookUpCitation(constitution, phrase).targets.find(({ id }) => id === targetId);
+  return target ? getCitationHref(constitution, target) : getReaderHref(targetId);
 }

@@ -5,6 +5,7 @@ import type { ReaderParams, ScrollTarget } from '@/types/reader';
 import { TOP_TARGET } from './scrollGeometry';
 
 const PARAGRAPH_TOP_MARGIN = 16;
+const NOTE_TOP_MARGIN = 40;
 /** Shows the lines before a match, and absorbs the error of estimating its line. */
 const CONTEXT_TOP_MARGIN = 140;
 
@@ -35,7 +36,7 @@ export function getInitialTarget(
       kind: 'paragraph',
       paragraphIndex,
       paragraphFraction: 1,
-      topMargin: CONTEXT_TOP_MARGIN,
+      topMargin: NOTE_TOP_MARGIN,
     };
   }
 

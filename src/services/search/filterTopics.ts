@@ -3,14 +3,17 @@ import type { TopicMatch } from '@/types/search';
 import type { WordIndex } from './buildWordIndex';
 import type { SearchIndex } from './createSearchIndex';
 import { MAX_QUERY_LENGTH } from './queryLimits';
+import { spellOutSymbols } from './words/figures';
 import { findWordsByPrefix } from './words/findWordsByPrefix';
+import { listInflections } from './words/inflections';
 import { splitWords } from './words/normalizeText';
 
-/** Returns, by phrase id, how many of the leading `prefixes` each begin a word of the phrase. */
+/** Returns, by phrase id, how many of the leading `prefixes` each match a word of the phrase. */
 function countMatchedPrefixes(wordIndex: WordIndex, prefixes: string[]): Uint8Array {
   const matchCounts = new Uint8Array(wordIndex.phraseSubjectIds.length);
   prefixes.forEach((prefix, prefixIndex) => {
-    for (const word of findWordsByPrefix(wordIndex.vocabulary, prefix)) {
+    const words = [...findWordsByPrefix(wordIndex.vocabulary, prefix), ...listInflections(prefix)];
+    for (const word of words) {
       wordIndex.postingsByWord.get(word)?.phraseIds.forEach((phraseId) => {
         if (matchCounts[phraseId] === prefixIndex) matchCounts[phraseId] = prefixIndex + 1;
       });
@@ -19,9 +22,9 @@ function countMatchedPrefixes(wordIndex: WordIndex, prefixes: string[]): Uint8Ar
   return matchCounts;
 }
 
-/** Returns the topics, in A–Z order, whose label or one alias has every word as a word prefix. */
+/** Returns the topics, in A–Z order, whose label or one alias has each word, as a prefix or inflected. */
 export function filterTopics(index: SearchIndex, filterText: string): TopicMatch[] {
-  const prefixes = splitWords(filterText.slice(0, MAX_QUERY_LENGTH));
+  const prefixes = splitWords(spellOutSymbols(filterText.slice(0, MAX_QUERY_LENGTH)));
   if (prefixes.length === 0) {
     return index.constitution.topics.map((topic) => ({ topic, matchedAlias: null }));
   }

@@ -5,6 +5,7 @@ export const { spacing, radius } = tokens;
 export const MIN_TOUCH_TARGET = tokens.minTouchTarget;
 export const READER_PADDING = tokens.readerText.horizontalPadding;
 export const MOTION_DURATION_MS = 200;
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Fills a phone in portrait, and is centred on anything wider. */
 export const columnStyle = {

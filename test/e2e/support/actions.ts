@@ -35,6 +35,10 @@ export function getStoredData(page: Page, key: string) {
   return page.evaluate((storageKey) => JSON.parse(localStorage.getItem(storageKey))?.data, key);
 }
 
+export async function waitUntilTouchable(page: Page) {
+  await expect(page.getByTestId('double-tap-blocker')).toHaveCount(0);
+}
+
 /** The Reader saves a position once it has measured the page. */
 export async function openReader(page: Page, sectionId: string) {
   await page.goto(`/reader/${sectionId}`);
@@ -47,6 +51,7 @@ export async function scrollReader(page: Page, offset: number) {
 }
 
 export async function tapPageMargin(page: Page) {
+  await waitUntilTouchable(page);
   await page.touchscreen.tap(4, 400);
 }
 

@@ -1,10 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { Finger } from './Finger';
+import { TouchDriver } from './TouchDriver';
 
-export const test = baseTest.extend<{ finger: Finger; consoleCheck: void }>({
-  finger: async ({ page, context }, provideFixture) => {
-    await provideFixture(new Finger(await context.newCDPSession(page)));
+export const test = baseTest.extend<{ touchDriver: TouchDriver; consoleCheck: void }>({
+  touchDriver: async ({ page, context }, provideFixture) => {
+    await provideFixture(new TouchDriver(await context.newCDPSession(page)));
   },
   consoleCheck: [
     async ({ page }, provideFixture) => {

@@ -1,4 +1,4 @@
-import { getLetterAtFraction, sampleLetters } from '@/services/gestures/letterRail';
+import { ALPHABET, getLetterAtFraction, sampleLetters } from '@/services/gestures/letterRail';
 
 it.each([
   [40, 'ABCDEFGHIJKLMNOPQRSTUVWXYZ'],

@@ -31,3 +31,7 @@ it('returns every topic for an empty filter without reading the sections', () =>
   const index = createSearchIndex({ ...fixtureConstitution, sections: null });
   expect(filterTopics(index, ' ')).toHaveLength(19);
 });
+
+it('matches an inflection of a label', () => {
+  expect(listRows('dynasty')).toEqual([['Dynasties', null]]);
+});

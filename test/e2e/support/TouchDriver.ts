@@ -6,7 +6,7 @@ const SWIPE_STEP = 18;
 const FLING_TIMEOUT_MS = 150;
 
 /** Sends real touch events, which Playwright's own API offers only for taps. */
-export class Finger {
+export class TouchDriver {
   private point = { x: 0, y: 0 };
 
   constructor(private readonly session: CDPSession) {}
