@@ -18,6 +18,8 @@ export type ScrollTarget =
       paragraphFraction: number;
       /** Distance in points from the header's bottom edge to the target. */
       topMargin: number;
+      /** Leaves the page at its top when the target is already visible there. */
+      canStayAtTop?: boolean;
     };
 
 /** The header and footer overlay the viewport. */

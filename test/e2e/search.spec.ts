@@ -3,6 +3,7 @@ import {
   getButton,
   getParagraph,
   getReaderPage,
+  getStoredData,
   typeQuery,
   waitUntilTouchable,
 } from './support/actions';
@@ -25,6 +26,12 @@ test('scrolls the Reader to the first match', async ({ page }) => {
   await typeQuery(page, '"three days, otherwise"');
   await getButton(page, /^Art\. VII, Sec\. 18/).tap();
   await expect(getReaderPage(page).getByTestId('highlight')).toBeInViewport();
+});
+
+test('leaves the Reader at its top when the first match is visible there', async ({ page }) => {
+  await typeQuery(page, '"equal protection"');
+  await getButton(page, /^Art\. III, Sec\. 1 /).tap();
+  await expect.poll(() => getStoredData(page, 'readingPosition')).toMatchObject({ isAtTop: true });
 });
 
 test('scrolls the Reader to a submitted pinpoint', async ({ page }) => {

@@ -18,8 +18,8 @@ import type { PageDirection } from './PageSwipe';
 
 const ENUMERATOR_CHARACTER_WIDTH_EM = 0.66;
 const VERTICAL_PADDING_EM = 0.4;
-/** Limits nesting indentation at large text sizes. */
-const MAX_INDENT_WINDOW_RATIO = 0.15;
+/** Below this width an enumerator stands above its item, which leaves room for long words. */
+const MIN_HANGING_WINDOW_WIDTH_EM = 13;
 
 interface ReaderParagraphProps {
   section: Section;
@@ -53,10 +53,10 @@ export function ReaderParagraph(props: ReaderParagraphProps): ReactNode {
   );
 
   const emWidth = fontStyle.fontSize * fontScale;
-  const indentWidth = Math.min(
-    enumeratorLength * ENUMERATOR_CHARACTER_WIDTH_EM * emWidth,
-    width * MAX_INDENT_WINDOW_RATIO,
-  );
+  const isHanging = width / emWidth >= MIN_HANGING_WINDOW_WIDTH_EM;
+  const indentWidth = isHanging
+    ? enumeratorLength * ENUMERATOR_CHARACTER_WIDTH_EM * emWidth
+    : spacing.sm;
   const indentCount = paragraph.itemPath.length - (paragraph.enumerator ? 1 : 0);
   const padding = {
     paddingLeft: spacing.md + indentCount * indentWidth,
@@ -83,7 +83,12 @@ export function ReaderParagraph(props: ReaderParagraphProps): ReactNode {
       testID="paragraph"
       accessibilityActions={[...actionsByLabel.keys()].map((label) => ({ name: label, label }))}
       onAccessibilityAction={(event) => actionsByLabel.get(event.nativeEvent.actionName)?.()}
-      style={[styles.paragraph, padding, isMarked && { backgroundColor: colors.surfaceMuted }]}
+      style={[
+        styles.paragraph,
+        isHanging && styles.hanging,
+        padding,
+        isMarked && { backgroundColor: colors.surfaceMuted },
+      ]}
     >
       {paragraph.enumerator !== null && (
         <AppText
@@ -97,7 +102,7 @@ export function ReaderParagraph(props: ReaderParagraphProps): ReactNode {
           {paragraph.enumerator}
         </AppText>
       )}
-      <AppText style={[fontStyle, styles.body]}>
+      <AppText style={[fontStyle, isHanging && styles.body]}>
         <TextSegments segments={segments} font={font} onPressLink={openSection} />
       </AppText>
     </Pressable>
@@ -106,11 +111,11 @@ export function ReaderParagraph(props: ReaderParagraphProps): ReactNode {
 
 const styles = StyleSheet.create({
   paragraph: {
-    flexDirection: 'row',
     marginHorizontal: -spacing.md,
     paddingRight: spacing.md,
     borderRadius: radius.control,
   },
+  hanging: { flexDirection: 'row' },
   enumerator: { paddingRight: spacing.xs, flexShrink: 0 },
   body: { flex: 1, minWidth: 0 },
 });

@@ -18,6 +18,7 @@ function getMatchTarget(paragraphs: Paragraph[], match: TextRange): ScrollTarget
     paragraphIndex: paragraph.index,
     paragraphFraction: (match.start - paragraph.start) / (paragraph.end - paragraph.start),
     topMargin: CONTEXT_TOP_MARGIN,
+    canStayAtTop: true,
   };
 }
 

@@ -33,6 +33,8 @@ export function getTargetOffset(layout: PageLayout, target: ScrollTarget): numbe
   const { paragraphIndex, paragraphFraction, topMargin } = target;
   const paragraphHeight = layout.paragraphHeights[paragraphIndex] ?? 0;
   const targetY = getParagraphTop(layout, paragraphIndex) + paragraphFraction * paragraphHeight;
+  const isVisibleAtTop = targetY + topMargin < layout.viewportHeight - layout.footerHeight;
+  if (target.canStayAtTop && isVisibleAtTop) return 0;
   const maxOffset = Math.max(0, layout.contentHeight - layout.viewportHeight);
   return clampNumber(targetY - layout.headerHeight - topMargin, 0, maxOffset);
 }
