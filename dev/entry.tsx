@@ -10,6 +10,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 import { browserStandIns } from './browserStandIns';
+import { preserveCoveredScreenLayout } from './preserveCoveredScreenLayout';
 import { suppressNonTapClicks } from './suppressNonTapClicks';
 
 void SplashScreen.preventAutoHideAsync();
@@ -17,7 +18,10 @@ void SplashScreen.preventAutoHideAsync();
 const isBrowser = Platform.OS === 'web';
 const services = isBrowser ? { ...deviceServices, ...browserStandIns } : deviceServices;
 
-if (isBrowser) suppressNonTapClicks();
+if (isBrowser) {
+  preserveCoveredScreenLayout();
+  suppressNonTapClicks();
+}
 
 function Providers({ children }: PropsWithChildren): ReactNode {
   return <ServicesContext value={services}>{children}</ServicesContext>;

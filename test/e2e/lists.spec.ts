@@ -10,6 +10,13 @@ test.describe('letter rail', () => {
     await expect(page.getByRole('heading', { name: 'S', exact: true })).toBeInViewport();
   });
 
+  test('keeps the letter in view after returning from a topic', async ({ page }) => {
+    await page.getByRole('slider').getByText('M').tap();
+    await getButton(page, /^Majority votes/).tap();
+    await getButton(page, 'Back').tap();
+    await expect(page.getByRole('heading', { name: 'M', exact: true })).toBeInViewport();
+  });
+
   test('follows a drag', async ({ page, touchDriver }) => {
     const rail = page.getByRole('slider');
     await touchDriver.touchCenter(rail.getByText('C'));
@@ -38,4 +45,12 @@ test.describe('unpinning by swipe', () => {
       expect(restoredTop).toBeLessThan(await getRowTop(/^Art\. XI/));
     }).toPass();
   });
+});
+
+test('filters topics on each keystroke of fast typing', async ({ page }) => {
+  await page.goto('/topics');
+  await page.getByRole('textbox').pressSequentially('midnight app', { delay: 15 });
+  await expect(page.getByTestId('topic-list').getByRole('button').first()).toContainText(
+    'Midnight appointments',
+  );
 });

@@ -6,12 +6,11 @@ import { TabBar } from '@/components/tabs/TabBar';
 import { ConfirmationProvider } from '@/components/ui/ConfirmationProvider';
 import { ModalBackground } from '@/components/ui/ModalLayer';
 import { Toast } from '@/components/ui/Toast';
-import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useUnreadableDataToast } from '@/hooks/useUnreadableData';
 
 export default function TabsLayout(): ReactNode {
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const [tabBarHeight, setTabBarHeight] = useMeasuredHeight(0);
+  const [tabBarHeight, setTabBarHeight] = useState(0);
   useUnreadableDataToast();
 
   return (

@@ -1,13 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Card, getCardEdges } from '@/components/ui/Card';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState';
-import { List } from '@/components/ui/List';
 import { Notice } from '@/components/ui/Notice';
 import { useUnreadableDataMessage } from '@/hooks/useUnreadableData';
-import { spacing } from '@/services/theme/metrics';
+import { scrollContentStyle, spacing } from '@/services/theme/metrics';
 
 interface UserDataListProps<Item> {
   items: Item[];
@@ -31,6 +30,7 @@ function ListHeader(): ReactNode {
   );
 }
 
+/** Uses `FlatList`, because rows are removed in place and `List` does not allow that. */
 export function UserDataList<Item extends { sectionId: string }>({
   items,
   renderRow,
@@ -40,7 +40,10 @@ export function UserDataList<Item extends { sectionId: string }>({
     return <EmptyState {...emptyState} header={<ListHeader />} action={BROWSE_ACTION} />;
   }
   return (
-    <List
+    <FlatList
+      initialNumToRender={7}
+      windowSize={5}
+      contentContainerStyle={scrollContentStyle}
       data={items}
       keyExtractor={(item) => item.sectionId}
       ListHeaderComponent={ListHeader}

@@ -9,7 +9,6 @@ import { Fade } from '@/components/ui/Fade';
 import { ModalBackground } from '@/components/ui/ModalLayer';
 import { Toast } from '@/components/ui/Toast';
 import { useFocusMode } from '@/hooks/useFocusMode';
-import { useMeasuredHeight } from '@/hooks/useMeasuredHeight';
 import { useRecentRead } from '@/hooks/useRecentRead';
 import { useSectionNavigation } from '@/hooks/useSectionNavigation';
 import { useStableTopInset } from '@/hooks/useStableTopInset';
@@ -37,8 +36,8 @@ export function Reader({ section, params }: ReaderProps): ReactNode {
   const scrollFraction = useSharedValue(0);
   const navigation = useSectionNavigation(section, scrollFraction);
   const { isFocusMode, enterFocusMode, toggleFocusMode } = useFocusMode();
-  const [headerHeight, setHeaderHeight] = useMeasuredHeight(DEFAULT_HEADER_HEIGHT);
-  const [footerHeight, setFooterHeight] = useMeasuredHeight(DEFAULT_FOOTER_HEIGHT + insets.bottom);
+  const [headerHeight, setHeaderHeight] = useState(DEFAULT_HEADER_HEIGHT);
+  const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT + insets.bottom);
   const [openSheet, setOpenSheet] = useState<'more' | 'paragraph' | 'search' | null>(null);
   const [selection, setSelection] = useState<ParagraphSelection>({ section, paragraphIndex: 0 });
   useRecentRead(section.id);

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,7 +10,7 @@ import { formatCount, formatCounts } from '@/services/format/formatCount';
 import { spacing } from '@/services/theme/metrics';
 import type { PanelResults } from '@/types/search';
 
-import { createResultItems, type ResultItem } from './createResultItems';
+import { createResultItems } from './createResultItems';
 import { type ResultActions, ResultRow } from './ResultRow';
 
 const NO_MATCH_ADVICE = 'Check the spelling, or try fewer words.';
@@ -56,18 +55,13 @@ export function ResultList(props: ResultListProps): ReactNode {
   const { results, onOpen, onSwitchToAll } = props;
   const searchKey = `${results.scope}:${results.queryText}`;
   const [expandedSearchKey, setExpandedSearchKey] = useState<string | null>(null);
-  const listRef = useRef<FlashListRef<ResultItem>>(null);
   const items = createResultItems(useConstitution(), results, expandedSearchKey === searchKey);
   useAnnouncement(summarizeResults(results), searchKey);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [searchKey]);
 
   if (items.length === 0) return <NoResults {...props} />;
   return (
     <List
-      ref={listRef}
+      key={`${results.noteMatches.length}:${results.hiddenNoteCount}:${searchKey}`}
       testID="search-results"
       data={items}
       getItemType={(item) => item.kind}

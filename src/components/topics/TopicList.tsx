@@ -1,6 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -31,10 +31,6 @@ export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
   const [currentLetter, setCurrentLetter] = useState('A');
   useScrollToTop(listRef);
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterText]);
-
   function scrollToLetter(letter: string): void {
     setCurrentLetter(letter);
     const index = rows.findIndex(({ topic }) => topic.letter === letter);
@@ -44,6 +40,7 @@ export function TopicList({ matches, filterText }: TopicListProps): ReactNode {
   return (
     <View style={styles.container}>
       <List
+        key={filterText}
         ref={listRef}
         testID="topic-list"
         data={rows}

@@ -4,12 +4,14 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { useAfterTransition } from '@/hooks/useAfterTransition';
 import { scrollContentStyle } from '@/services/theme/metrics';
 
-// By default FlashList holds the visible rows in position, which hides a row added at the top.
-const VISIBLE_POSITION_OPTIONS = { disabled: true };
 // Each batch costs a synchronous layout pass, and the default is two rows.
 const RENDER_OPTIONS = { initialDrawBatchSize: 8 };
 const DRAW_DISTANCE = 250;
 
+/**
+ * `data` must not shrink while the list is mounted: FlashList 2.3 throws when a removed row's
+ * layout event arrives late. Give the list a new `key` instead.
+ */
 export function List<Item>(
   props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
 ): ReactNode {
@@ -24,7 +26,6 @@ export function List<Item>(
       contentContainerStyle={scrollContentStyle}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
       {...props}
     />
   );
