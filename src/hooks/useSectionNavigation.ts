@@ -8,7 +8,7 @@ import type { ReaderParams } from '@/types/reader';
 import { useConstitution } from './useConstitution';
 
 export interface SectionNavigation {
-  /** The section that the latest slider jump left, until the user moves on. */
+  /** The section that the latest slider jump left, until the next section change. */
   jumpOrigin: Section | null;
   /** Does nothing for a position outside the document. */
   goToPosition: (position: number) => void;

@@ -48,6 +48,7 @@ describe('the format version 1 fixture', () => {
       readingPosition: {
         sectionId: 'VIII-2',
         scrollFraction: 0.6,
+        isAtTop: false,
         savedAt: '2026-03-05T10:05:00.000Z',
       },
       recentSearches: [

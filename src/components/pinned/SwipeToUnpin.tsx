@@ -27,7 +27,7 @@ export function SwipeToUnpin({ sectionId, onUnpin, children }: SwipeToUnpinProps
   const revealStyle = useAnimatedStyle(() => ({ opacity: offsetX.get() < 0 ? 1 : 0 }));
 
   function completeSwipe(): void {
-    // The row stays after a failed write, and the list recycles it after a successful one.
+    // After a failed write the row stays in the list, so its offset is reset.
     void onUnpin().then(() => offsetX.set(0));
   }
 

@@ -61,6 +61,7 @@ export function ResultList(props: ResultListProps): ReactNode {
   if (items.length === 0) return <NoResults {...props} />;
   return (
     <List
+      // Deleting a note removes a row without changing `searchKey`, and `List` must not shrink.
       key={`${results.noteMatches.length}:${results.hiddenNoteCount}:${searchKey}`}
       testID="search-results"
       data={items}

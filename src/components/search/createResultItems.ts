@@ -11,7 +11,7 @@ import type { CitationTarget } from '@/types/citation';
 import type { Constitution, Section } from '@/types/content';
 import type { BestMatch, NoteMatch, PanelResults, Snippet } from '@/types/search';
 
-/** Keeps the text matches within reach when many notes match. */
+/** Limits the note rows that precede the text matches. */
 const COLLAPSED_NOTE_COUNT = 3;
 
 export interface ShortcutItem {

@@ -20,7 +20,7 @@ export function sampleLetters(maxCount: number): string[] {
 export function getLetterAtFraction(
   availableLetters: string[],
   fraction: number,
-  visibleCount = ALPHABET.length,
+  visibleCount: number,
 ): string | undefined {
   const index = getAlphabetIndex(fraction * visibleCount - 0.5, visibleCount);
   return (

@@ -16,7 +16,7 @@ it.each([
   [0.5, 'T'],
   [1.3, 'T'],
 ])('at fraction %d selects %s from B, M and T', (fraction, expectedLetter) => {
-  expect(getLetterAtFraction(['B', 'M', 'T'], fraction)).toBe(expectedLetter);
+  expect(getLetterAtFraction(['B', 'M', 'T'], fraction, 26)).toBe(expectedLetter);
 });
 
 it('selects each letter of a shortened rail at its centre', () => {
